@@ -1,0 +1,12 @@
+import { type Card, SOUND_GROUPS } from './Card';
+
+function compareByCustomOrder(first: Card, second: Card): number {
+  const groupDifference =
+    SOUND_GROUPS.indexOf(first.soundGroup) - SOUND_GROUPS.indexOf(second.soundGroup);
+  return groupDifference || first.groupOrder - second.groupOrder;
+}
+
+/** Sorts by sound group, then by `groupOrder`. */
+export function sortByCustomOrder(cards: readonly Card[]): Card[] {
+  return [...cards].sort(compareByCustomOrder);
+}

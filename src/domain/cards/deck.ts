@@ -1,0 +1,21 @@
+import { z } from 'zod/v3';
+
+import cardData from '../../data/cards.json';
+import { type Card, CARD_COUNT } from './Card';
+
+/** All cards in canonical order. `validateDeck` checks them at start-up. */
+export const CARDS = cardData as readonly Card[];
+
+export const cardIdSchema = z.number().int().min(1).max(CARD_COUNT);
+
+const cardsById = new Map(CARDS.map(card => [card.id, card]));
+
+export function getCard(cardId: number): Card {
+  const card = cardsById.get(cardId);
+  if (!card) throw new Error(`Expected a cardId from 1 to ${CARD_COUNT}, received ${cardId}`);
+  return card;
+}
+
+export function getCardIds(cards: readonly Card[]): number[] {
+  return cards.map(card => card.id);
+}

@@ -1,0 +1,11 @@
+import type { Card } from './Card';
+import { getKimarijiSpellings } from './cardText';
+import { normalizeKana } from './normalizeKana';
+
+/** True if `input` starts with any spelling of the card's kimariji, after normalisation. */
+export function isCorrectAnswer(input: string, card: Card): boolean {
+  const normalizedInput = normalizeKana(input);
+  return getKimarijiSpellings(card).some(spelling =>
+    normalizedInput.startsWith(normalizeKana(spelling)),
+  );
+}

@@ -1,0 +1,5 @@
+import { z } from 'zod/v3';
+
+export const flowSetupSchema = z.object({
+  mode: z.enum(['reveal', 'say']).default('reveal'),
+});

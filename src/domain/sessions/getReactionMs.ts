@@ -1,0 +1,8 @@
+/**
+ * Returns the whole milliseconds from a prompt to an input, both in session time, or `null` if the
+ * input precedes the prompt and must be discarded. `shownAtMs` is `null` until the prompt is drawn.
+ */
+export function getReactionMs(shownAtMs: number | null, inputAtMs: number): number | null {
+  if (shownAtMs === null || inputAtMs < shownAtMs) return null;
+  return Math.round(inputAtMs - shownAtMs);
+}

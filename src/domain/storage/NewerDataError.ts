@@ -1,0 +1,2 @@
+/** The stored data was written by a later release than this one. */
+export class NewerDataError extends Error {}
