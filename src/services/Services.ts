@@ -1,0 +1,24 @@
+import type { RandomSource } from '../domain/random/random';
+import type { Repository } from '../store/Repository';
+
+export interface Clock {
+  /** Returns milliseconds on the monotonic clock that also stamps touch and text events. */
+  getTimestamp: () => number;
+  getDate: () => Date;
+}
+
+export interface Haptics {
+  playCorrect: () => void;
+  playMiss: () => void;
+}
+
+/** Everything that the app needs from the device. Each entry point passes its own to `App`. */
+export interface Services {
+  readonly openRepository: () => Promise<Repository>;
+  readonly clock: Clock;
+  readonly random: RandomSource;
+  readonly createId: () => string;
+  readonly haptics: Haptics;
+  readonly setKeepAwake: (isEnabled: boolean) => void;
+  readonly hideSplash: () => void;
+}

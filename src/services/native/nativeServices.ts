@@ -1,0 +1,23 @@
+import 'react-native-get-random-values';
+
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import BootSplash from 'react-native-bootsplash';
+import { trigger } from 'react-native-haptic-feedback';
+import { v7 as createUuid } from 'uuid';
+
+import type { Services } from '../Services';
+import { systemClock } from '../systemClock';
+import { openNativeRepository } from './openNativeRepository';
+
+export const nativeServices: Services = {
+  openRepository: openNativeRepository,
+  clock: systemClock,
+  random: Math.random,
+  createId: () => createUuid(),
+  haptics: {
+    playCorrect: () => trigger('impactLight'),
+    playMiss: () => trigger('notificationError'),
+  },
+  setKeepAwake: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
+  hideSplash: () => void BootSplash.hide({ fade: true }),
+};

@@ -1,0 +1,147 @@
+import { buildAttempt, buildBest, buildSession, buildSessionUpdate } from '../../test/builders';
+import { createFakeRepository } from '../../test/createFakeRepository';
+import { readRecords } from '../../test/readRecords';
+import { saveAttempts } from '../../test/saveAttempts';
+import { openSqliteRepository } from '../../test/sqliteRepository';
+import { createDatabasePath } from '../../test/temporaryFiles';
+import type { PersonalBest } from '../domain/sessions/PersonalBest';
+import type { Repository } from './Repository';
+
+describe.each([
+  ['the in-memory fake', createFakeRepository],
+  ['a SQLite file', () => openSqliteRepository(createDatabasePath())],
+])('Repository on %s', (_, openRepository) => {
+  let repository: Repository;
+
+  beforeEach(async () => {
+    repository = await openRepository();
+  });
+
+  function saveBest(overrides: Partial<PersonalBest>) {
+    return repository.saveSessionUpdates([buildSessionUpdate({ best: buildBest(overrides) })]);
+  }
+
+  describe('sessions', () => {
+    it('reads back an attempt with false and null unchanged', async () => {
+      const attempt = buildAttempt({ correct: false, reactionMs: null });
+
+      await saveAttempts(repository, [attempt]);
+
+      expect(await readRecords(repository, 'attempts')).toEqual([attempt]);
+    });
+
+    it('stores the last of several updates to one session', async () => {
+      await repository.saveSessionUpdates([
+        buildSessionUpdate({ session: buildSession({ state: 'running' }) }),
+        buildSessionUpdate({ session: buildSession({ state: 'finished' }) }),
+      ]);
+
+      expect(await readRecords(repository, 'sessions')).toMatchObject([{ state: 'finished' }]);
+    });
+
+    it('counts an attempt once when it is saved twice', async () => {
+      await saveAttempts(repository, [{ id: 'a' }]);
+      await saveAttempts(repository, [{ id: 'a' }]);
+
+      expect(await repository.listCardTotals()).toMatchObject([{ attemptCount: 1 }]);
+    });
+
+    it.each([
+      ['running', 'abandoned'],
+      ['paused', 'abandoned'],
+      ['finished', 'finished'],
+    ] as const)(
+      'leaves a %s session %s after abandonOpenSessions',
+      async (state, expectedState) => {
+        await repository.saveSessionUpdates([
+          buildSessionUpdate({ session: buildSession({ state }) }),
+        ]);
+
+        await repository.abandonOpenSessions();
+
+        expect(await readRecords(repository, 'sessions')).toMatchObject([{ state: expectedState }]);
+      },
+    );
+  });
+
+  describe('personal bests', () => {
+    it('returns null for a key without a best', async () => {
+      expect(await repository.getPersonalBest('flow:100')).toBeNull();
+    });
+
+    it.each([
+      [900, 'second'],
+      [1000, 'first'],
+      [1100, 'first'],
+    ])('after 1000 ms and then %i ms keeps the %s', async (valueMs, expectedSessionId) => {
+      await saveBest({ valueMs: 1000, sessionId: 'first' });
+
+      await saveBest({ valueMs, sessionId: 'second' });
+
+      expect(await repository.getPersonalBest('flow:100')).toMatchObject({
+        sessionId: expectedSessionId,
+      });
+    });
+  });
+
+  describe('totals', () => {
+    it('accumulates attempts across batches', async () => {
+      await saveAttempts(repository, [{ reactionMs: 1000 }, { correct: false, reactionMs: null }]);
+      await saveAttempts(repository, [{ reactionMs: 500 }]);
+
+      expect(await repository.listCardTotals()).toMatchObject([
+        { attemptCount: 3, correctCount: 2, timedCount: 2, reactionSumMs: 1500 },
+      ]);
+    });
+
+    it('keeps practice modes apart', async () => {
+      await saveAttempts(repository, [{ mode: 'flow' }, { mode: 'blind' }]);
+
+      expect(await repository.listCardTotals()).toHaveLength(2);
+    });
+    // TOTALS
+  });
+
+  describe("Home's counters", () => {
+    it('counts only the sessions finished on the given day', async () => {
+      await repository.saveSessionUpdates([
+        buildSessionUpdate({ session: buildSession({ id: 'a' }) }),
+        buildSessionUpdate({ session: buildSession({ id: 'b', state: 'abandoned' }) }),
+        buildSessionUpdate({ session: buildSession({ id: 'c', localDate: '2027-01-08' }) }),
+      ]);
+
+      expect(await repository.refreshHomeCounters('2027-01-09')).toMatchObject({ sessionCount: 1 });
+    });
+
+    it('uses the lowest Trainer best as the best average', async () => {
+      await saveBest({ key: 'trainer:a', valueMs: 1200 });
+      await saveBest({ key: 'trainer:b', valueMs: 900 });
+      await saveBest({ key: 'flow:10', valueMs: 500 });
+
+      expect(await repository.refreshHomeCounters('2027-01-09')).toMatchObject({
+        bestAverageMs: 900,
+      });
+    });
+
+    it('caches the counters for their own day only', async () => {
+      const counters = await repository.refreshHomeCounters('2027-01-09');
+
+      expect(repository.getCachedHomeCounters('2027-01-09')).toEqual(counters);
+      expect(repository.getCachedHomeCounters('2027-01-10')).toBeUndefined();
+    });
+  });
+
+  describe('settings', () => {
+    it('starts with the defaults', () => {
+      expect(repository.getSettings()).toMatchObject({ showNumber: false, memoriseSec: 15 });
+    });
+
+    it('keeps the other settings when one changes', () => {
+      repository.updateSettings({ showNumber: true });
+      repository.updateSettings({ memoriseSec: 30 });
+
+      expect(repository.getSettings()).toMatchObject({ showNumber: true, memoriseSec: 30 });
+    });
+  });
+  // MORE
+});
