@@ -1,0 +1,64 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+const VARIANT_CLASSES = {
+  metricLarge: 'font-sans-bold text-metric-large',
+  metric: 'font-sans-bold text-metric',
+  screenTitle: 'font-sans-bold text-screen-title',
+  rowTitle: 'font-sans-semibold text-row-title',
+  paragraph: 'font-sans text-paragraph',
+  label: 'font-sans-semibold text-label',
+  footnoteStrong: 'font-sans-semibold text-footnote',
+  footnote: 'font-sans text-footnote',
+  caption: 'font-sans text-caption',
+  verseLarge: 'font-verse text-metric',
+  verse: 'font-verse text-screen-title',
+  verseSmall: 'font-verse text-paragraph',
+};
+
+const COLOR_CLASSES = {
+  foreground: 'text-foreground',
+  mutedForeground: 'text-muted-foreground',
+  background: 'text-background',
+  primary: 'text-primary',
+  primaryForeground: 'text-primary-foreground',
+  destructive: 'text-destructive',
+  achievement: 'text-achievement',
+  cardForeground: 'text-card-foreground',
+  cardPrimary: 'text-card-primary',
+  cardDestructive: 'text-card-destructive',
+};
+
+export type TextColor = keyof typeof COLOR_CLASSES;
+export type TextVariant = keyof typeof VARIANT_CLASSES;
+
+export const MAX_FONT_SCALE = 1.6;
+export const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
+
+/** Android otherwise pads text by the font's tallest glyph, which misaligns Japanese fonts. */
+export const NO_FONT_PADDING: TextStyle = { includeFontPadding: false };
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  isTabular?: boolean;
+}
+
+export function ThemedText({
+  variant = 'paragraph',
+  color = 'foreground',
+  isTabular = false,
+  className,
+  style,
+  ...textProps
+}: Props): ReactNode {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
+      style={[NO_FONT_PADDING, isTabular && TABULAR_FIGURES, style]}
+      {...textProps}
+    />
+  );
+}

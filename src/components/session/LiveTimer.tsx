@@ -1,0 +1,82 @@
+import { clsx } from 'clsx';
+import { memo, type ReactNode, useCallback, useEffect } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import Animated, {
+  type FrameInfo,
+  useAnimatedProps,
+  useFrameCallback,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import type { SessionClock } from '../../hooks/session/useSessionClock';
+import { useColors } from '../../theme/ColorSchemeContext';
+import { FONT_FAMILIES } from '../../theme/tokens';
+import { NO_FONT_PADDING, TABULAR_FIGURES } from '../ThemedText';
+
+// TextInput is the only native view whose text Reanimated can set from the UI thread.
+const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
+
+interface Props extends Pick<SessionClock, 'isPaused' | 'getElapsedMs'> {
+  /** The session time to count from. The timer shows zero while this is `null`. */
+  startAtMs: number | null;
+  /** Must be a worklet. */
+  formatTime: (durationMs: number) => string;
+  fontSize: number;
+  textAlign: 'center' | 'right';
+  className?: string;
+}
+
+/** Counts on the UI thread, without a React render. It is a display only: no result reads it. */
+export const LiveTimer = memo(function LiveTimer({
+  isPaused,
+  getElapsedMs,
+  startAtMs,
+  formatTime,
+  fontSize,
+  textAlign,
+  className,
+}: Props): ReactNode {
+  const colors = useColors();
+  const durationMs = useSharedValue(0);
+
+  const addFrameTime = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      durationMs.set(durationMs.get() + (timeSincePreviousFrame ?? 0));
+    },
+    [durationMs],
+  );
+  const frameCallback = useFrameCallback(addFrameTime, false);
+
+  useEffect(() => {
+    durationMs.set(startAtMs === null ? 0 : getElapsedMs() - startAtMs);
+    frameCallback.setActive(startAtMs !== null && !isPaused);
+  }, [durationMs, frameCallback, getElapsedMs, isPaused, startAtMs]);
+
+  const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(() => ({
+    text: formatTime(durationMs.get()),
+  }));
+
+  return (
+    <View aria-hidden className={clsx('pointer-events-none', className)}>
+      <AnimatedTextInput
+        readOnly
+        tabIndex={-1}
+        allowFontScaling={false}
+        defaultValue={formatTime(0)}
+        animatedProps={animatedProps}
+        style={[
+          NO_FONT_PADDING,
+          TABULAR_FIGURES,
+          {
+            color: colors.foreground,
+            fontFamily: FONT_FAMILIES.sansBold,
+            fontSize,
+            textAlign,
+            padding: 0,
+          },
+        ]}
+      />
+    </View>
+  );
+});

@@ -1,0 +1,50 @@
+import { NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { CardDetailScreen } from '../screens/cardDetail/CardDetailScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { CardPickerScreen } from '../screens/picker/CardPickerScreen';
+import { TrainerResultScreen } from '../screens/trainer/TrainerResultScreen';
+import { TrainerRunScreen } from '../screens/trainer/TrainerRunScreen';
+import { TrainerSetupScreen } from '../screens/trainer/TrainerSetupScreen';
+import type { RootStackParamList } from './types';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const DEFAULT_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  orientation: 'portrait_up',
+};
+
+/** Short enough to end before any mode shows its first prompt. */
+const RUN_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'fade',
+  animationDuration: 200,
+  fullScreenGestureEnabled: false,
+};
+
+export function AppNavigator(): ReactNode {
+  return (
+    <NavigationContainer theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={DEFAULT_OPTIONS}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen
+          name="CardPicker"
+          component={CardPickerScreen}
+          options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="CardDetail" component={CardDetailScreen} />
+        <Stack.Screen name="TrainerSetup" component={TrainerSetupScreen} />
+        <Stack.Screen name="TrainerResult" component={TrainerResultScreen} />
+        <Stack.Group screenOptions={RUN_OPTIONS}>
+          <Stack.Screen name="TrainerRun" component={TrainerRunScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,35 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Answer } from '../domain/sessions/Attempt';
+import type { BestComparison } from '../domain/sessions/PersonalBest';
+import type { TrainerConfig } from '../domain/trainer/trainerSetup';
+
+/** Every parameter is serialisable. */
+export type RootStackParamList = {
+  Home: undefined;
+  /** `availableIds` limits the cards on offer. */
+  CardPicker: { selectedIds: readonly number[]; availableIds?: number[] };
+  CardDetail: { cardId: number };
+  TrainerSetup: undefined;
+  TrainerRun: TrainerConfig;
+  TrainerResult: {
+    config: TrainerConfig;
+    answers: readonly Answer[];
+    totalMs: number;
+    bestComparison: BestComparison;
+  };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+// Gives useNavigation() its route types.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation declares it.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { UnsavedNotice } from '../../components/results/UnsavedNotice';
+import { ThemedText } from '../../components/ThemedText';
+import type { ScreenProps } from '../../navigation/types';
+import { TodayFigures } from './components/TodayFigures';
+import { TrainerPanel } from './components/TrainerPanel';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame>
+      <View className="min-h-14 flex-row items-center justify-between pl-gutter pr-2">
+        <ThemedText role="heading" variant="screenTitle">
+          {t('common.appName')}
+        </ThemedText>
+      </View>
+      <ScrollContent>
+        <TodayFigures />
+        <UnsavedNotice />
+        <TrainerPanel onPress={() => navigation.navigate('TrainerSetup')} />
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,37 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+export const SAVE_FAILED_MESSAGE = "Couldn't save — try again";
+
+type Name = string | RegExp;
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Lets a chain of dependent queries resolve and render, in a few milliseconds of fake time. */
+export async function waitForQueries() {
+  for (let round = 0; round < 4; round++) await advanceTime(1);
+}
+
+/** Runs the next animation frame, which is when a committed prompt counts as shown. */
+export async function advanceToNextFrame() {
+  // Under Jest, requestAnimationFrame is a timeout of 0 ms.
+  await advanceTime(0);
+}
+
+export async function press(name: Name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }), { timeStamp: performance.now() });
+  await waitForQueries();
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await waitForQueries();
+}
+
+export async function setAppState(appState: AppStateStatus) {
+  const subscriptions = [...jest.spyOn(AppState, 'addEventListener').mock.calls];
+  act(() => subscriptions.forEach(([, listener]) => listener(appState)));
+  await waitForQueries();
+}
