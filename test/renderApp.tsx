@@ -29,7 +29,7 @@ export async function renderApp(options: Options = {}) {
     // Jest's fake timers drive the system clock.
     clock: systemClock,
     random: createSeededRandom(1),
-    createId: () => uniqueId('id-'),
+    createId: () => uniqueId().padStart(8, '0'),
     haptics: { playCorrect: jest.fn(), playMiss: jest.fn() },
     setKeepAwake: jest.fn(),
     hideSplash: jest.fn(),

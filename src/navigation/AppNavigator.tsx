@@ -6,8 +6,12 @@ import {
 import type { ReactNode } from 'react';
 
 import { CardDetailScreen } from '../screens/cardDetail/CardDetailScreen';
+import { FlowResultScreen } from '../screens/flow/FlowResultScreen';
+import { FlowRunScreen } from '../screens/flow/FlowRunScreen';
+import { FlowSetupScreen } from '../screens/flow/FlowSetupScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { CardPickerScreen } from '../screens/picker/CardPickerScreen';
+import { StatsScreen } from '../screens/stats/StatsScreen';
 import { TrainerResultScreen } from '../screens/trainer/TrainerResultScreen';
 import { TrainerRunScreen } from '../screens/trainer/TrainerRunScreen';
 import { TrainerSetupScreen } from '../screens/trainer/TrainerSetupScreen';
@@ -41,8 +45,12 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="CardDetail" component={CardDetailScreen} />
         <Stack.Screen name="TrainerSetup" component={TrainerSetupScreen} />
         <Stack.Screen name="TrainerResult" component={TrainerResultScreen} />
+        <Stack.Screen name="FlowSetup" component={FlowSetupScreen} />
+        <Stack.Screen name="FlowResult" component={FlowResultScreen} />
+        <Stack.Screen name="Stats" component={StatsScreen} />
         <Stack.Group screenOptions={RUN_OPTIONS}>
           <Stack.Screen name="TrainerRun" component={TrainerRunScreen} />
+          <Stack.Screen name="FlowRun" component={FlowRunScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

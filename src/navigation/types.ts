@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { FlowAnswer } from '../domain/flow/flowRun';
+import type { FlowConfig } from '../domain/flow/flowSetup';
 import type { Answer } from '../domain/sessions/Attempt';
 import type { BestComparison } from '../domain/sessions/PersonalBest';
 import type { TrainerConfig } from '../domain/trainer/trainerSetup';
@@ -18,6 +20,14 @@ export type RootStackParamList = {
     totalMs: number;
     bestComparison: BestComparison;
   };
+  FlowSetup: undefined;
+  FlowRun: FlowConfig;
+  FlowResult: {
+    config: FlowConfig;
+    answers: readonly FlowAnswer[];
+    bestComparison: BestComparison;
+  };
+  Stats: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

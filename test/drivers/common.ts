@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus, FlatList, ScrollView } from 'react-native';
 
 export const SAVE_FAILED_MESSAGE = "Couldn't save — try again";
 
@@ -34,4 +34,18 @@ export async function setAppState(appState: AppStateStatus) {
   const subscriptions = [...jest.spyOn(AppState, 'addEventListener').mock.calls];
   act(() => subscriptions.forEach(([, listener]) => listener(appState)));
   await waitForQueries();
+}
+
+export function touchDown(element: ReturnType<typeof screen.getByRole>) {
+  const event = { timeStamp: performance.now() };
+  fireEvent(element, 'responderGrant', event);
+  fireEvent(element, 'responderStart', event);
+}
+
+/** Gives the topmost list a tall viewport, so that it renders beyond its first batch. */
+export async function renderAllListItems() {
+  const scrollView = screen.UNSAFE_getAllByType(FlatList).at(-1)!.findByType(ScrollView);
+  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { width: 390, height: 10_000 } } });
+  fireEvent(scrollView, 'contentSizeChange', 390, 10_000);
+  for (let batchIndex = 0; batchIndex < 10; batchIndex++) await advanceTime(100);
 }

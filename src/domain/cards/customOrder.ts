@@ -1,4 +1,5 @@
-import { type Card, SOUND_GROUPS } from './Card';
+import { type Card, SOUND_GROUPS, type SoundGroup } from './Card';
+import { CARDS } from './deck';
 
 function compareByCustomOrder(first: Card, second: Card): number {
   const groupDifference =
@@ -9,4 +10,9 @@ function compareByCustomOrder(first: Card, second: Card): number {
 /** Sorts by sound group, then by `groupOrder`. */
 export function sortByCustomOrder(cards: readonly Card[]): Card[] {
   return [...cards].sort(compareByCustomOrder);
+}
+
+/** Returns the cards of `soundGroup` in the custom order. */
+export function getGroupCards(soundGroup: SoundGroup): Card[] {
+  return sortByCustomOrder(CARDS.filter(card => card.soundGroup === soundGroup));
 }

@@ -7,6 +7,8 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { UnsavedNotice } from '../../components/results/UnsavedNotice';
 import { ThemedText } from '../../components/ThemedText';
 import type { ScreenProps } from '../../navigation/types';
+import { PracticeTiles } from './components/PracticeTiles';
+import { RecordTiles } from './components/RecordTiles';
 import { TodayFigures } from './components/TodayFigures';
 import { TrainerPanel } from './components/TrainerPanel';
 
@@ -23,6 +25,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <TodayFigures />
         <UnsavedNotice />
         <TrainerPanel onPress={() => navigation.navigate('TrainerSetup')} />
+        <PracticeTiles />
+        <RecordTiles />
       </ScrollContent>
     </ScreenFrame>
   );

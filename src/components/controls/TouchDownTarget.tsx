@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { type GestureResponderEvent, View, type ViewProps } from 'react-native';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+interface Props extends Pick<ViewProps, 'children' | 'className' | 'style'> {
+  label: string;
+  /** `timestamp` is that of the touch. A screen reader's action has none. */
+  onTouchDown: (timestamp?: number) => void;
+  onTouchUp?: () => void;
+  /**
+   * Also reports a finger that lands while another is still down. React Native sends such a touch
+   * to the view that holds the first finger, so this suits only a target without neighbours.
+   */
+  isMultiTouch?: boolean;
+}
+
+/** A button that acts when the finger lands, not when it lifts. */
+export function TouchDownTarget({
+  label,
+  onTouchDown,
+  onTouchUp,
+  isMultiTouch = false,
+  ...viewProps
+}: Props): ReactNode {
+  function handleTouch(event: GestureResponderEvent): void {
+    onTouchDown(event.timeStamp);
+  }
+
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={label}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={() => onTouchDown()}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={isMultiTouch ? undefined : handleTouch}
+      onResponderStart={isMultiTouch ? handleTouch : undefined}
+      onResponderRelease={onTouchUp}
+      onResponderTerminate={onTouchUp}
+      {...viewProps}
+    />
+  );
+}

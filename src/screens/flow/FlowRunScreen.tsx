@@ -1,0 +1,68 @@
+import { type ReactNode, useCallback, useReducer } from 'react';
+import { View } from 'react-native';
+
+import { SessionLayout } from '../../components/session/SessionLayout';
+import { getItemAt } from '../../domain/collections/getItemAt';
+import { getLeadMs } from '../../domain/flow/flowResult';
+import { COUNTDOWN_MS, createFlowRun, reduceFlowRun } from '../../domain/flow/flowRun';
+import { getFlowPlan, getFlowProgress } from '../../domain/flow/flowSession';
+import { useAnswerHaptics } from '../../hooks/session/useAnswerHaptics';
+import { usePromptShown } from '../../hooks/session/usePromptShown';
+import { useSession } from '../../hooks/session/useSession';
+import { useSessionTimeout } from '../../hooks/session/useSessionTimeout';
+import { useRandom } from '../../hooks/useRandom';
+import type { ScreenProps } from '../../navigation/types';
+import { FlowClock } from './components/FlowClock';
+import { RevealControls, SayControls } from './components/FlowControls';
+import { FlowCountdown } from './components/FlowCountdown';
+import { FlowStack } from './components/FlowStack';
+import { PreviousCard } from './components/PreviousCard';
+
+export function FlowRunScreen({ navigation, route }: ScreenProps<'FlowRun'>): ReactNode {
+  const config = route.params;
+  const random = useRandom();
+  const [run, dispatch] = useReducer(reduceFlowRun, null, () => createFlowRun(config, random));
+
+  const session = useSession({
+    plan: getFlowPlan(config),
+    progress: getFlowProgress(run, config),
+    onFinish: bestComparison =>
+      navigation.replace('FlowResult', { config, answers: run.answers, bestComparison }),
+  });
+  const { getElapsedMs, previousBest } = session;
+
+  useSessionTimeout(session, run.phase === 'countdown' ? COUNTDOWN_MS : null, () =>
+    dispatch({ type: 'countdownEnded' }),
+  );
+  usePromptShown(session, run.phase === 'running' ? run.cardIndex : null, atMs =>
+    dispatch({ type: 'cardShown', atMs }),
+  );
+  useAnswerHaptics(run.answers);
+
+  const passCard = useCallback(
+    (correct: boolean, timestamp?: number) =>
+      dispatch({ type: 'cardPassed', correct, atMs: getElapsedMs(timestamp) }),
+    [getElapsedMs],
+  );
+  const Controls = config.mode === 'say' ? SayControls : RevealControls;
+
+  return (
+    <SessionLayout session={session} questionIndex={run.cardIndex} questionCount={run.cards.length}>
+      <View className="flex-1">
+        {/* Mounted beneath the countdown, so that the first card is laid out before it appears. */}
+        <View aria-hidden={run.phase === 'countdown'} className="flex-1">
+          <Controls cardId={getItemAt(run.cards, run.cardIndex).cardId} onPass={passCard}>
+            <FlowClock
+              clock={session}
+              startedAtMs={run.startedAtMs}
+              leadMs={getLeadMs(run.answers, previousBest?.splitsMs ?? [])}
+            />
+            <FlowStack run={run} />
+            <PreviousCard cardId={run.answers.at(-1)?.cardId} />
+          </Controls>
+        </View>
+        {run.phase === 'countdown' && <FlowCountdown clock={session} />}
+      </View>
+    </SessionLayout>
+  );
+}

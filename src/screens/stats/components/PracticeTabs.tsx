@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Metric } from '../../../components/figures/Metric';
+import { Quantity } from '../../../components/figures/Quantity';
+import { ScrollContent } from '../../../components/layout/ScrollContent';
+import type { PracticeMode } from '../../../domain/sessions/Session';
+import { getCardStatistics, getLatestMode } from '../../../domain/statistics/cardStatistics';
+import { type CardTotals, sumTotals } from '../../../domain/statistics/totals';
+import { useFlowBests } from '../../../hooks/statisticsQueries';
+import { CardMapSection } from './CardMapSection';
+import { CardTable } from './CardTable';
+import { FlowBestsSection } from './FlowBestsSection';
+import { GroupAccuracySection } from './GroupAccuracySection';
+import { ModeSelector } from './ModeSelector';
+import { TrendSection } from './TrendSection';
+
+interface Props {
+  tab: 'overview' | 'cards';
+  cardTotals: readonly CardTotals[];
+}
+
+/** The two tabs that share the practice mode selector. */
+export function PracticeTabs({ tab, cardTotals }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: flowBests = [] } = useFlowBests();
+  const [selectedMode, setSelectedMode] = useState<PracticeMode>();
+
+  if (cardTotals.length === 0 && flowBests.length === 0) {
+    return (
+      <EmptyState
+        title={t('stats.empty')}
+        action={{
+          label: t('stats.openTrainer'),
+          onPress: () => navigation.navigate('TrainerSetup'),
+        }}
+      />
+    );
+  }
+
+  // Only a "reveal" flow leaves a best without any attempt.
+  const mode = selectedMode ?? getLatestMode(cardTotals) ?? 'flow';
+  const statistics = getCardStatistics(cardTotals, mode);
+  const header = (
+    <View className="mt-2 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <Metric label={t('stats.attemptTotal')}>
+        <Quantity
+          variant="screenTitle"
+          value={sumTotals(cardTotals).attemptCount.toLocaleString('en')}
+        />
+      </Metric>
+      <ModeSelector mode={mode} cardTotals={cardTotals} onChange={setSelectedMode} />
+    </View>
+  );
+
+  if (tab === 'cards') return <CardTable header={header} statistics={statistics} />;
+
+  return (
+    <ScrollContent>
+      {header}
+      <TrendSection mode={mode} />
+      <CardMapSection statistics={statistics} />
+      <FlowBestsSection flowBests={flowBests} />
+      <GroupAccuracySection statistics={statistics} />
+    </ScrollContent>
+  );
+}
