@@ -99,7 +99,20 @@ describe.each([
 
       expect(await repository.listCardTotals()).toHaveLength(2);
     });
-    // TOTALS
+
+    it('lists the daily totals of one mode from a start date, in date order', async () => {
+      await saveAttempts(repository, [
+        { mode: 'flow', localDate: '2027-01-09' },
+        { mode: 'flow', localDate: '2027-01-01' },
+        { mode: 'flow', localDate: '2026-12-31' },
+        { mode: 'blind', localDate: '2027-01-05' },
+      ]);
+
+      expect(await repository.listDailyTotals('flow', '2027-01-01')).toMatchObject([
+        { localDate: '2027-01-01' },
+        { localDate: '2027-01-09' },
+      ]);
+    });
   });
 
   describe("Home's counters", () => {
@@ -141,6 +154,50 @@ describe.each([
       repository.updateSettings({ memoriseSec: 30 });
 
       expect(repository.getSettings()).toMatchObject({ showNumber: true, memoriseSec: 30 });
+    });
+  });
+
+  describe('layouts', () => {
+    beforeEach(async () => {
+      await repository.saveLayout(
+        { id: 'a', name: 'First', slots: [] },
+        '2027-01-01T00:00:00.000Z',
+      );
+      await repository.saveLayout(
+        { id: 'b', name: 'Second', slots: [] },
+        '2027-01-02T00:00:00.000Z',
+      );
+    });
+
+    it('makes the first saved layout active', async () => {
+      expect(await repository.listLayouts()).toMatchObject([{ active: true }, { active: false }]);
+    });
+
+    it('deactivates the previous layout when another is activated', async () => {
+      await repository.activateLayout('b');
+
+      expect(await repository.listLayouts()).toMatchObject([{ active: false }, { active: true }]);
+    });
+
+    it('activates another layout when the active one is deleted', async () => {
+      await repository.deleteLayout('a');
+
+      expect(await repository.listLayouts()).toMatchObject([{ id: 'b', active: true }]);
+    });
+
+    it('keeps createdAt and active when a layout is saved again', async () => {
+      const slots = [{ zone: 'ownR', row: 3, position: 1, cardId: 87 }] as const;
+
+      await repository.saveLayout({ id: 'a', name: 'Renamed', slots }, '2027-01-03T00:00:00.000Z');
+
+      expect((await repository.listLayouts())[0]).toEqual({
+        id: 'a',
+        name: 'Renamed',
+        slots,
+        active: true,
+        createdAt: '2027-01-01T00:00:00.000Z',
+        updatedAt: '2027-01-03T00:00:00.000Z',
+      });
     });
   });
   // MORE

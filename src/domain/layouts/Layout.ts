@@ -1,20 +1,4 @@
-/** Left and right are as each player sees them: `oppR` is on the left of the screen. */
-export const ZONES = ['ownL', 'ownR', 'oppL', 'oppR'] as const;
-
-export type Zone = (typeof ZONES)[number];
-
-/** Row 1 is the upper row, nearest the centre line. */
-export const ROWS = [1, 2, 3] as const;
-
-export type Row = (typeof ROWS)[number];
-
-export type Territory = 'own' | 'opponent';
-
-/** One side of one row. */
-export interface BoardArea {
-  readonly zone: Zone;
-  readonly row: Row;
-}
+import type { BoardArea } from '../board/areas';
 
 /** One card in a slot. The entries that share `zone`, `row` and `position` form that slot. */
 export interface SlotEntry extends BoardArea {
@@ -32,6 +16,9 @@ export interface Layout {
   readonly updatedAt: string;
 }
 
-export function getTerritory(zone: Zone): Territory {
-  return zone === 'ownL' || zone === 'ownR' ? 'own' : 'opponent';
+/** The part of a layout that the player edits. */
+export type LayoutContent = Pick<Layout, 'id' | 'name' | 'slots'>;
+
+export function findActiveLayout(layouts: readonly Layout[]): Layout | null {
+  return layouts.find(layout => layout.active) ?? null;
 }

@@ -1,0 +1,20 @@
+import type { BoardRun } from './boardRun';
+
+/** `read` is the card that was read, and `wrong` one touched instead of it. */
+export type CardMark = 'read' | 'wrong' | 'overflow' | 'received';
+
+export interface CardAppearance {
+  readonly isFaceDown?: boolean;
+  readonly mark?: CardMark;
+}
+
+export function getCardAppearance(run: BoardRun, cardId: number): CardAppearance {
+  if (run.phase === 'preparing')
+    return run.overflowCardIds.includes(cardId) ? { mark: 'overflow' } : {};
+
+  const answer = run.answers[run.readIndex];
+  if (cardId === answer?.cardId) return { mark: 'read' };
+  if (cardId === answer?.touchedCardId) return { mark: 'wrong' };
+  const isStillToBeRead = run.readingOrder.includes(cardId, run.readIndex);
+  return run.mode === 'blind' && isStillToBeRead ? { isFaceDown: true } : {};
+}
