@@ -5,11 +5,17 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { BlindSetupScreen } from '../screens/board/BlindSetupScreen';
+import { BoardResultScreen } from '../screens/board/BoardResultScreen';
+import { BoardRunScreen } from '../screens/board/BoardRunScreen';
+import { SimulatorSetupScreen } from '../screens/board/SimulatorSetupScreen';
 import { CardDetailScreen } from '../screens/cardDetail/CardDetailScreen';
 import { FlowResultScreen } from '../screens/flow/FlowResultScreen';
 import { FlowRunScreen } from '../screens/flow/FlowRunScreen';
 import { FlowSetupScreen } from '../screens/flow/FlowSetupScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { LayoutEditorScreen } from '../screens/layouts/LayoutEditorScreen';
+import { LayoutListScreen } from '../screens/layouts/LayoutListScreen';
 import { CardPickerScreen } from '../screens/picker/CardPickerScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
 import { TrainerResultScreen } from '../screens/trainer/TrainerResultScreen';
@@ -32,6 +38,13 @@ const RUN_OPTIONS: NativeStackNavigationOptions = {
   fullScreenGestureEnabled: false,
 };
 
+/** The back swipe would compete with cards at the left edge. */
+const BOARD_OPTIONS: NativeStackNavigationOptions = {
+  ...RUN_OPTIONS,
+  orientation: 'landscape',
+  gestureEnabled: false,
+};
+
 export function AppNavigator(): ReactNode {
   return (
     <NavigationContainer theme={useNavigationTheme()}>
@@ -48,9 +61,17 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="FlowSetup" component={FlowSetupScreen} />
         <Stack.Screen name="FlowResult" component={FlowResultScreen} />
         <Stack.Screen name="Stats" component={StatsScreen} />
+        <Stack.Screen name="LayoutList" component={LayoutListScreen} />
+        <Stack.Screen name="LayoutEditor" component={LayoutEditorScreen} />
+        <Stack.Screen name="SimulatorSetup" component={SimulatorSetupScreen} />
+        <Stack.Screen name="BlindSetup" component={BlindSetupScreen} />
+        <Stack.Screen name="BoardResult" component={BoardResultScreen} />
         <Stack.Group screenOptions={RUN_OPTIONS}>
           <Stack.Screen name="TrainerRun" component={TrainerRunScreen} />
           <Stack.Screen name="FlowRun" component={FlowRunScreen} />
+        </Stack.Group>
+        <Stack.Group screenOptions={BOARD_OPTIONS}>
+          <Stack.Screen name="BoardRun" component={BoardRunScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

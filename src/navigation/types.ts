@@ -1,7 +1,11 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { BoardAnswer } from '../domain/board/boardRun';
+import type { BoardConfig } from '../domain/board/boardSetup';
+import type { HomeSlots } from '../domain/board/dealBoard';
 import type { FlowAnswer } from '../domain/flow/flowRun';
 import type { FlowConfig } from '../domain/flow/flowSetup';
+import type { LayoutContent } from '../domain/layouts/Layout';
 import type { Answer } from '../domain/sessions/Attempt';
 import type { BestComparison } from '../domain/sessions/PersonalBest';
 import type { TrainerConfig } from '../domain/trainer/trainerSetup';
@@ -28,6 +32,12 @@ export type RootStackParamList = {
     bestComparison: BestComparison;
   };
   Stats: undefined;
+  LayoutList: undefined;
+  LayoutEditor: { layout: LayoutContent; isNew: boolean };
+  SimulatorSetup: undefined;
+  BlindSetup: undefined;
+  BoardRun: { config: BoardConfig; homeSlots: HomeSlots };
+  BoardResult: { config: BoardConfig; homeSlots: HomeSlots; answers: readonly BoardAnswer[] };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

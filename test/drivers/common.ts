@@ -3,6 +3,7 @@ import { AppState, type AppStateStatus, FlatList, ScrollView } from 'react-nativ
 
 export const SAVE_FAILED_MESSAGE = "Couldn't save — try again";
 
+type HostElement = ReturnType<typeof screen.getByRole>;
 type Name = string | RegExp;
 
 export async function advanceTime(durationMs: number) {
@@ -36,7 +37,11 @@ export async function setAppState(appState: AppStateStatus) {
   await waitForQueries();
 }
 
-export function touchDown(element: ReturnType<typeof screen.getByRole>) {
+export function getLabel(element: HostElement) {
+  return element.props['aria-label'] as string;
+}
+
+export function touchDown(element: HostElement) {
   const event = { timeStamp: performance.now() };
   fireEvent(element, 'responderGrant', event);
   fireEvent(element, 'responderStart', event);

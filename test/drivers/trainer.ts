@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FLASH_DURATION_MS, START_DELAY_MS } from '../../src/domain/trainer/trainerRun';
 import { findCardByLabel } from '../findCardByLabel';
-import { advanceTime, advanceToNextFrame, press } from './common';
+import { advanceTime, advanceToNextFrame, getLabel, press } from './common';
 
 export function getShownCard() {
-  return findCardByLabel(screen.getByRole('img').props['aria-label'] as string);
+  return findCardByLabel(getLabel(screen.getByRole('img')));
 }
 
 export async function waitForFirstPrompt() {

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { type GestureResponderEvent, View, type ViewProps } from 'react-native';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+import { type CustomAction, getActionProps } from './getActionProps';
 
 interface Props extends Pick<ViewProps, 'children' | 'className' | 'style'> {
   label: string;
   /** `timestamp` is that of the touch. A screen reader's action has none. */
   onTouchDown: (timestamp?: number) => void;
   onTouchUp?: () => void;
+  customActions?: readonly CustomAction[];
   /**
    * Also reports a finger that lands while another is still down. React Native sends such a touch
    * to the view that holds the first finger, so this suits only a target without neighbours.
@@ -20,6 +21,7 @@ export function TouchDownTarget({
   label,
   onTouchDown,
   onTouchUp,
+  customActions = [],
   isMultiTouch = false,
   ...viewProps
 }: Props): ReactNode {
@@ -32,8 +34,7 @@ export function TouchDownTarget({
       accessible
       role="button"
       aria-label={label}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onTouchDown()}
+      {...getActionProps(() => onTouchDown(), customActions)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={isMultiTouch ? undefined : handleTouch}
       onResponderStart={isMultiTouch ? handleTouch : undefined}

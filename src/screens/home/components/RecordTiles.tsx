@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useActiveLayout } from '../../../hooks/layoutQueries';
 import { useWeakCardIds } from '../../../hooks/statisticsQueries';
 import { HomeTile } from './HomeTile';
 
@@ -11,8 +13,15 @@ export function RecordTiles(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: weakCardIds = [] } = useWeakCardIds();
+  const { data: activeLayout } = useActiveLayout();
   return (
     <View className="mt-2 flex-row gap-2">
+      <HomeTile
+        icon={LayoutGrid}
+        title={t('layouts.title')}
+        caption={activeLayout?.name ?? t('home.layoutHint')}
+        onPress={() => navigation.navigate('LayoutList')}
+      />
       <HomeTile
         icon={ChartLine}
         title={t('stats.title')}

@@ -1,0 +1,69 @@
+import { clsx } from 'clsx';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { CardAppearance, CardMark } from '../../domain/board/cardAppearance';
+import type { Card } from '../../domain/cards/Card';
+import { CardFrame } from '../cards/CardFrame';
+import { Torifuda } from '../cards/Torifuda';
+import { ThemedIcon } from '../ThemedIcon';
+import { ThemedText } from '../ThemedText';
+
+const INVERTED_STYLE = { transform: [{ rotate: '180deg' }] };
+
+const MARK_CLASSES: Record<CardMark, string> = {
+  read: '-inset-0.5 border-[3px] border-primary',
+  wrong: '-inset-0.5 border-[3px] border-destructive',
+  received: '-inset-0.5 border-[3px] border-dashed border-primary',
+  overflow: '-inset-0.5 border-2 border-dashed border-foreground',
+};
+
+function KimarijiOverlay({ card, cardWidth }: { card: Card; cardWidth: number }): ReactNode {
+  const fontSize = cardWidth * 0.3;
+  return (
+    <View className="absolute inset-x-0 bottom-0 rounded-b-sm bg-primary py-px">
+      <ThemedText
+        variant="label"
+        color="primaryForeground"
+        allowFontScaling={false}
+        className="text-center"
+        style={{ fontSize, lineHeight: fontSize * 1.2 }}
+      >
+        {card.kimarijiReading}
+      </ThemedText>
+    </View>
+  );
+}
+
+interface Props extends CardAppearance {
+  card: Card;
+  width: number;
+  isInverted: boolean;
+  showsKimariji: boolean;
+}
+
+export function BoardCardFace({
+  card,
+  width,
+  isInverted,
+  showsKimariji,
+  isFaceDown,
+  mark,
+}: Props): ReactNode {
+  if (isFaceDown) return <CardFrame width={width} />;
+  return (
+    <>
+      <View style={isInverted && INVERTED_STYLE}>
+        <Torifuda card={card} width={width} />
+      </View>
+      {showsKimariji && <KimarijiOverlay card={card} cardWidth={width} />}
+      {mark && <View className={clsx('absolute rounded', MARK_CLASSES[mark])} />}
+      {mark === 'wrong' && (
+        <View className="absolute -left-1 -top-1 rounded-full bg-destructive p-0.5">
+          <ThemedIcon icon={X} color="background" size={12} />
+        </View>
+      )}
+    </>
+  );
+}

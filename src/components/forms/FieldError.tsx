@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { ThemedText } from '../ThemedText';
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <ThemedText
+      role="alert"
+      aria-live="polite"
+      variant="footnote"
+      color="destructive"
+      className="mt-1.5"
+    >
+      {message}
+    </ThemedText>
+  );
+}
