@@ -1,4 +1,12 @@
-import { buildAttempt, buildBest, buildSession, buildSessionUpdate } from '../../test/builders';
+import {
+  buildAttempt,
+  buildBest,
+  buildLayout,
+  buildMatch,
+  buildSession,
+  buildSessionUpdate,
+  INSTANT,
+} from '../../test/builders';
 import { createFakeRepository } from '../../test/createFakeRepository';
 import { readRecords } from '../../test/readRecords';
 import { saveAttempts } from '../../test/saveAttempts';
@@ -200,5 +208,106 @@ describe.each([
       });
     });
   });
-  // MORE
+
+  describe('matches', () => {
+    it('lists matches by date, then round, then createdAt, newest first', async () => {
+      await repository.mergeRecords('matches', [
+        buildMatch({ id: 'a', date: '2027-01-08', round: 9 }),
+        buildMatch({ id: 'b', round: 2 }),
+        buildMatch({ id: 'c', round: 10 }),
+        buildMatch({ id: 'd', round: 2, createdAt: '2027-01-09T11:00:00.000Z' }),
+      ]);
+
+      expect(await repository.listMatches(0, 10)).toMatchObject([
+        { id: 'c' },
+        { id: 'd' },
+        { id: 'b' },
+        { id: 'a' },
+      ]);
+    });
+
+    it('replaces the old values of an edited match in the totals', async () => {
+      await repository.saveMatch('a', buildMatch({ result: 'win', cardDiff: 5 }), INSTANT);
+
+      await repository.saveMatch('a', buildMatch({ result: 'loss', cardDiff: 3 }), INSTANT);
+
+      expect(await repository.listMatchTotals('overall')).toMatchObject([
+        { matchCount: 1, winCount: 0, cardDiffSum: -3 },
+      ]);
+    });
+
+    it('removes the totals of a deleted match', async () => {
+      await repository.saveMatch('a', buildMatch({ lostIds: [17] }), INSTANT);
+
+      await repository.deleteMatch('a');
+
+      expect(await repository.listMatchTotals('lostCard')).toEqual([]);
+    });
+
+    it.each([
+      ['width, case and spaces', 'ＳＡＴＯ\u3000Ken', 'Sato Ken'],
+      ['SQL syntax', 'O\'Neil?"); DROP TABLE matches;--', 'O\'Neil?"); DROP TABLE matches;--'],
+    ])('groups an opponent regardless of %s', async (_, firstSpelling, secondSpelling) => {
+      await repository.saveMatch('a', buildMatch({ opponent: firstSpelling }), INSTANT);
+      await repository.saveMatch('b', buildMatch({ opponent: secondSpelling }), INSTANT);
+
+      expect(await repository.listMatchTotals('opponent')).toMatchObject([
+        { subject: secondSpelling, matchCount: 2 },
+      ]);
+    });
+  });
+
+  describe('merging', () => {
+    it.each([
+      ['2027-01-10T00:00:00.000Z', 9],
+      ['2027-01-08T00:00:00.000Z', 5],
+    ])(
+      'keeps the later version of a match when one updated at %s arrives',
+      async (updatedAt, expectedCardDiff) => {
+        await repository.saveMatch('a', buildMatch({ cardDiff: 5 }), INSTANT);
+
+        await repository.mergeRecords('matches', [buildMatch({ id: 'a', cardDiff: 9, updatedAt })]);
+
+        expect(await repository.listMatches(0, 10)).toMatchObject([{ cardDiff: expectedCardDiff }]);
+        expect(await repository.listMatchTotals('overall')).toMatchObject([
+          { cardDiffSum: expectedCardDiff },
+        ]);
+      },
+    );
+
+    it('keeps the lower personal best', async () => {
+      await saveBest({ valueMs: 900 });
+
+      await repository.mergeRecords('personalBests', [buildBest({ valueMs: 1000 })]);
+
+      expect(await repository.listFlowBests()).toEqual([{ cardCount: 100, totalMs: 900 }]);
+    });
+
+    it('keeps the stored active layout as the only active one', async () => {
+      await repository.saveLayout(buildLayout({ id: 'a' }), INSTANT);
+
+      await repository.mergeRecords('layouts', [buildLayout({ id: 'b', active: true })]);
+
+      expect(await repository.listLayouts()).toMatchObject([{ active: true }, { active: false }]);
+    });
+
+    it('activates a layout when none is active', async () => {
+      await repository.mergeRecords('layouts', [buildLayout({ active: false })]);
+
+      expect(await repository.listLayouts()).toMatchObject([{ active: true }]);
+    });
+  });
+
+  it('empties both stores with clearAllData', async () => {
+    await saveAttempts(repository, [{}]);
+    await repository.refreshHomeCounters('2027-01-09');
+    repository.updateSettings({ showNumber: true });
+
+    await repository.clearAllData();
+
+    expect(await repository.countRecords('attempts')).toBe(0);
+    expect(await repository.listCardTotals()).toEqual([]);
+    expect(repository.getCachedHomeCounters('2027-01-09')).toBeUndefined();
+    expect(repository.getSettings().showNumber).toBe(false);
+  });
 });

@@ -1,6 +1,8 @@
 import type { Database } from '@nozbe/watermelondb';
 
-import { type BackupStore, createBackupStore } from './backupStore';
+import type { BackupStore } from '../domain/backup/BackupStore';
+import { DEFAULT_SETTINGS } from '../domain/settings/Settings';
+import { createBackupStore } from './backupStore';
 import { createHomeCountersStore, type HomeCountersStore } from './homeCountersStore';
 import type { KeyValueStorage } from './keyValueStorage';
 import { createLayoutStore, type LayoutStore } from './layoutStore';
@@ -20,17 +22,28 @@ export interface Repository
     SessionStore,
     SettingsStore,
     StatisticsStore,
-    StudyStore {}
+    StudyStore {
+  /** Deletes every record and resets the settings. */
+  clearAllData: () => Promise<void>;
+}
 
 export function createRepository(database: Database, storage: KeyValueStorage): Repository {
+  const settingsStore = createSettingsStore(storage);
   return {
     ...createBackupStore(database),
     ...createHomeCountersStore(database, storage),
     ...createLayoutStore(database),
     ...createMatchStore(database),
     ...createSessionStore(database),
-    ...createSettingsStore(storage),
+    ...settingsStore,
     ...createStatisticsStore(database),
     ...createStudyStore(database),
+
+    async clearAllData() {
+      await database.write(() => database.unsafeResetDatabase());
+      // highestSchemaVersion stays, because it describes the file and not the player.
+      storage.remove('homeCounters');
+      settingsStore.updateSettings(DEFAULT_SETTINGS);
+    },
   };
 }

@@ -1,35 +1,18 @@
 import { type Database, Q } from '@nozbe/watermelondb';
 
-import type { BackupRecords, CollectionName } from '../domain/backup/backupRecords';
-import { fetchRecords } from './database/records';
-import type { Table } from './database/Table';
-import * as tables from './database/tables';
+import type { BackupStore } from '../domain/backup/BackupStore';
+import { fetchRecords, writeBatch } from './database/records';
+import { prepareUpserts, resolveUpserts } from './database/resolveChanges';
+import { MERGE_RULES } from './mergeRules';
 
 const PAGE_SIZE = 1000;
 
-const COLLECTION_TABLES: { [Name in CollectionName]: Table<BackupRecords[Name]> } = {
-  sessions: tables.sessionsTable,
-  attempts: tables.attemptsTable,
-  personalBests: tables.personalBestsTable,
-  layouts: tables.layoutsTable,
-  matches: tables.matchesTable,
-  mnemonics: tables.mnemonicsTable,
-  lessonCompletions: tables.lessonCompletionsTable,
-  reviewSchedules: tables.reviewSchedulesTable,
-};
-
-export interface BackupStore {
-  /** Passes every record of a collection to `visitPage`, one non-empty page at a time. */
-  readPages: <Name extends CollectionName>(
-    name: Name,
-    visitPage: (records: BackupRecords[Name][]) => Promise<void> | void,
-  ) => Promise<void>;
-}
-
 export function createBackupStore(database: Database): BackupStore {
   return {
+    countRecords: name => database.get(MERGE_RULES[name].table.name).query().fetchCount(),
+
     async readPages(name, visitPage) {
-      const table = COLLECTION_TABLES[name];
+      const { table } = MERGE_RULES[name];
       // Continues after the last id, because an offset would rescan all earlier rows for each page.
       let lastId = '';
       for (;;) {
@@ -45,6 +28,22 @@ export function createBackupStore(database: Database): BackupStore {
         await visitPage(page);
         lastId = table.getId(lastRecord);
       }
+    },
+
+    async previewMerge(name, records) {
+      const { table, shouldReplace } = MERGE_RULES[name];
+      const changes = await resolveUpserts(database, table, records, shouldReplace);
+      const updatedCount = changes.filter(change => change.storedRecord).length;
+      return { addedCount: changes.length - updatedCount, updatedCount };
+    },
+
+    mergeRecords(name, records) {
+      const { table, shouldReplace, prepareMerge } = MERGE_RULES[name];
+      return writeBatch(database, () =>
+        prepareMerge
+          ? prepareMerge(database, records)
+          : prepareUpserts(database, table, records, shouldReplace),
+      );
     },
   };
 }

@@ -2,7 +2,8 @@ import { type Database, Q } from '@nozbe/watermelondb';
 
 import { isNewBest, type PersonalBest } from '../domain/sessions/PersonalBest';
 import type { SessionUpdate } from '../domain/sessions/sessionUpdate';
-import { fetchRecords, prepareUpdate, prepareUpserts, writeBatch } from './database/records';
+import { fetchRecords, prepareUpdate, writeBatch } from './database/records';
+import { prepareUpserts } from './database/resolveChanges';
 import { lessonCompletionsTable, personalBestsTable, sessionsTable } from './database/tables';
 import { prepareAttemptInserts } from './prepareAttemptInserts';
 

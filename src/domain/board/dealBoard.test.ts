@@ -11,19 +11,15 @@ import { addCards, createReadingOrder, dealBoard } from './dealBoard';
 const random = createSeededRandom(1);
 
 // Few areas make full rows likely; a subset of the cards leaves some without a home position.
-const layoutSlots = fc
-  .subarray(BOARD_AREAS, { minLength: 1, maxLength: 4 })
-  .chain(areas =>
-    fc
-      .subarray(range(1, 101))
-      .map(cardIds =>
-        cardIds.map(cardId => ({
-          ...areas[cardId % areas.length]!,
-          position: 1 + (cardId % 5),
-          cardId,
-        })),
-      ),
-  );
+const layoutSlots = fc.subarray(BOARD_AREAS, { minLength: 1, maxLength: 4 }).chain(areas =>
+  fc.subarray(range(1, 101)).map(cardIds =>
+    cardIds.map(cardId => ({
+      ...areas[cardId % areas.length]!,
+      position: 1 + (cardId % 5),
+      cardId,
+    })),
+  ),
+);
 
 function checkDeals(checkBoard: (board: BoardCards, slots: SlotEntry[]) => void) {
   fc.assert(

@@ -5,7 +5,8 @@ import { MAX_ROW_CARD_COUNT } from '../board/board';
 import { sortByCustomOrder } from '../cards/customOrder';
 import { CARDS, getCardIds } from '../cards/deck';
 import { getItemAt } from '../collections/getItemAt';
-import { getAreaSlots, type Slot } from './slots';
+import type { SlotEntry } from './Layout';
+import { getAreaSlots, groupSlotEntries, type Slot } from './slots';
 
 export const MAX_OWN_SLOT_COUNT = 25;
 
@@ -49,4 +50,11 @@ export function findSlotRefusal(slots: readonly Slot[], area: BoardArea): SlotRe
     alternative:
       getAreaSlots(slots, area).at(-1) ?? rowSlots.at(-1) ?? getItemAt(territorySlots, 0),
   };
+}
+
+/** True if `entries` name each card at most once and form at most 25 own slots. */
+export function areValidSlotEntries(entries: readonly SlotEntry[]): boolean {
+  const ownSlotCount = getTerritorySlots(groupSlotEntries(entries), 'own').length;
+  const cardCount = new Set(entries.map(entry => entry.cardId)).size;
+  return cardCount === entries.length && ownSlotCount <= MAX_OWN_SLOT_COUNT;
 }

@@ -1,4 +1,9 @@
+import { createTextSchema } from '../text/playerText';
 import type { LocalDate } from '../time/localDate';
+
+export const MAX_MNEMONIC_LENGTH = 100;
+
+export const mnemonicTextSchema = createTextSchema(MAX_MNEMONIC_LENGTH);
 
 export interface Mnemonic {
   readonly cardId: number;

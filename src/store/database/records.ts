@@ -64,26 +64,17 @@ export function prepareDelete<Item>(table: Table<Item>, id: string): BatchOperat
   return ['destroyPermanently', table.name, id];
 }
 
-/**
- * Inserts each of `records`, or replaces the record with the same id if `shouldReplace` allows it.
- * Records that share an id are applied in order.
- */
-export async function prepareUpserts<Item>(
-  database: Database,
+export interface RecordChange<Item> {
+  readonly record: Item;
+  /** `undefined` if `record` is new. */
+  readonly storedRecord: Item | undefined;
+}
+
+export function prepareChange<Item>(
   table: Table<Item>,
-  records: readonly Item[],
-  shouldReplace: (incoming: Item, current: Item) => boolean = () => true,
-): Promise<BatchOperation[]> {
-  const storedRecords = await fetchRecordsById(database, table, records.map(table.getId));
-  const changedRecords = new Map<string, Item>();
-  for (const record of records) {
-    const id = table.getId(record);
-    const current = changedRecords.get(id) ?? storedRecords.get(id);
-    if (current === undefined || shouldReplace(record, current)) changedRecords.set(id, record);
-  }
-  return Array.from(changedRecords, ([id, record]) =>
-    storedRecords.has(id) ? prepareUpdate(table, record) : prepareInsert(table, record),
-  );
+  { record, storedRecord }: RecordChange<Item>,
+): BatchOperation {
+  return storedRecord === undefined ? prepareInsert(table, record) : prepareUpdate(table, record);
 }
 
 /**

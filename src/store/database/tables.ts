@@ -1,5 +1,10 @@
 import type { Layout } from '../../domain/layouts/Layout';
 import type { Match } from '../../domain/matches/Match';
+import {
+  type MatchGroup,
+  type MatchTotals,
+  normalizeOpponent,
+} from '../../domain/matches/matchTotals';
 import type { Attempt } from '../../domain/sessions/Attempt';
 import type { PersonalBest } from '../../domain/sessions/PersonalBest';
 import type { Session } from '../../domain/sessions/Session';
@@ -104,6 +109,20 @@ export const matchesTable = defineTable<Match>('matches', match => match.id, {
   updatedAt: UPDATED_AT,
 });
 
+export function getMatchTotalsId({ kind, subject }: MatchGroup): string {
+  // JSON escapes the control characters that a SQL string literal cannot hold.
+  return `${kind}:${JSON.stringify(normalizeOpponent(subject))}`;
+}
+
+export const matchTotalsTable = defineTable<MatchTotals>('match_totals', getMatchTotalsId, {
+  kind: INDEXED_STRING,
+  subject: STRING,
+  matchCount: NUMBER,
+  winCount: NUMBER,
+  cardDiffSum: NUMBER,
+  foulCount: NUMBER,
+});
+
 export const mnemonicsTable = defineTable<Mnemonic>('mnemonics', ({ cardId }) => String(cardId), {
   cardId: NUMBER,
   text: STRING,
@@ -138,6 +157,7 @@ export const TABLES = [
   dailyTotalsTable,
   layoutsTable,
   matchesTable,
+  matchTotalsTable,
   mnemonicsTable,
   lessonCompletionsTable,
   reviewSchedulesTable,
