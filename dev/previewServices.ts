@@ -3,6 +3,7 @@ import { v7 as createUuid } from 'uuid';
 
 import type { Services } from '../src/services/Services';
 import { systemClock } from '../src/services/systemClock';
+import { browserFiles } from './browserFiles';
 import { createSeededRandom } from './createSeededRandom';
 import { openBrowserRepository } from './storage/openBrowserRepository';
 
@@ -16,6 +17,7 @@ export const previewServices: Services = {
   random: seed === null ? Math.random : createSeededRandom(Number(seed)),
   createId: () => createUuid(),
   haptics: { playCorrect: noop, playMiss: noop },
+  files: browserFiles,
   setKeepAwake: noop,
   hideSplash: noop,
 };

@@ -7,6 +7,7 @@ import { App } from '../App';
 import { createSeededRandom } from '../dev/createSeededRandom';
 import type { Services } from '../src/services/Services';
 import { systemClock } from '../src/services/systemClock';
+import { createFakeFiles } from './createFakeFiles';
 import { createFakeRepository, type FakeRepository } from './createFakeRepository';
 import { waitForQueries } from './drivers/common';
 
@@ -31,6 +32,7 @@ export async function renderApp(options: Options = {}) {
     random: createSeededRandom(1),
     createId: () => uniqueId().padStart(8, '0'),
     haptics: { playCorrect: jest.fn(), playMiss: jest.fn() },
+    files: createFakeFiles(),
     setKeepAwake: jest.fn(),
     hideSplash: jest.fn(),
   } satisfies Services;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '../domain/time/localDate';
 
-type DatePattern = 'dayMonth' | 'fullDate' | 'monthYear' | 'weekday';
+type DatePattern = 'day' | 'dayMonth' | 'fullDate' | 'monthYear' | 'weekday';
 
 export function useFormatDate(): (localDate: LocalDate, pattern: DatePattern) => string {
   const { t, i18n } = useTranslation();

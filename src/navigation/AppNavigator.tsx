@@ -16,7 +16,11 @@ import { FlowSetupScreen } from '../screens/flow/FlowSetupScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LayoutEditorScreen } from '../screens/layouts/LayoutEditorScreen';
 import { LayoutListScreen } from '../screens/layouts/LayoutListScreen';
+import { MatchEditorScreen } from '../screens/matches/MatchEditorScreen';
+import { MatchListScreen } from '../screens/matches/MatchListScreen';
 import { CardPickerScreen } from '../screens/picker/CardPickerScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
 import { TrainerResultScreen } from '../screens/trainer/TrainerResultScreen';
 import { TrainerRunScreen } from '../screens/trainer/TrainerRunScreen';
@@ -66,6 +70,10 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="SimulatorSetup" component={SimulatorSetupScreen} />
         <Stack.Screen name="BlindSetup" component={BlindSetupScreen} />
         <Stack.Screen name="BoardResult" component={BoardResultScreen} />
+        <Stack.Screen name="MatchList" component={MatchListScreen} />
+        <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Group screenOptions={RUN_OPTIONS}>
           <Stack.Screen name="TrainerRun" component={TrainerRunScreen} />
           <Stack.Screen name="FlowRun" component={FlowRunScreen} />

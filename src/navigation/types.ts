@@ -6,6 +6,7 @@ import type { HomeSlots } from '../domain/board/dealBoard';
 import type { FlowAnswer } from '../domain/flow/flowRun';
 import type { FlowConfig } from '../domain/flow/flowSetup';
 import type { LayoutContent } from '../domain/layouts/Layout';
+import type { Match } from '../domain/matches/Match';
 import type { Answer } from '../domain/sessions/Attempt';
 import type { BestComparison } from '../domain/sessions/PersonalBest';
 import type { TrainerConfig } from '../domain/trainer/trainerSetup';
@@ -38,6 +39,10 @@ export type RootStackParamList = {
   BlindSetup: undefined;
   BoardRun: { config: BoardConfig; homeSlots: HomeSlots };
   BoardResult: { config: BoardConfig; homeSlots: HomeSlots; answers: readonly BoardAnswer[] };
+  MatchList: undefined;
+  MatchEditor: { match?: Match };
+  Settings: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

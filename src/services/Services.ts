@@ -1,3 +1,4 @@
+import type { ReadableFile } from '../domain/backup/readBackup';
 import type { RandomSource } from '../domain/random/random';
 import type { Repository } from '../store/Repository';
 
@@ -12,6 +13,19 @@ export interface Haptics {
   playMiss: () => void;
 }
 
+interface TemporaryFile {
+  appendText: (text: string) => Promise<void>;
+  openShareSheet: () => Promise<void>;
+}
+
+export interface Files {
+  createTemporaryFile: (fileName: string) => Promise<TemporaryFile>;
+  /** Resolves to `null` if the player cancels. */
+  pickFile: () => Promise<ReadableFile | null>;
+  /** Deletes the copies that exporting and picking leave on the device. */
+  deleteTemporaryFiles: () => Promise<void>;
+}
+
 /** Everything that the app needs from the device. Each entry point passes its own to `App`. */
 export interface Services {
   readonly openRepository: () => Promise<Repository>;
@@ -19,6 +33,7 @@ export interface Services {
   readonly random: RandomSource;
   readonly createId: () => string;
   readonly haptics: Haptics;
+  readonly files: Files;
   readonly setKeepAwake: (isEnabled: boolean) => void;
   readonly hideSplash: () => void;
 }

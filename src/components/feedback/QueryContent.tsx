@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,7 @@ import { EmptyState } from './EmptyState';
 import { LoadingState } from './LoadingState';
 
 interface Props<Data> {
-  query: UseQueryResult<Data>;
+  query: { data: Data | undefined; isError: boolean; refetch: () => Promise<unknown> };
   children: (data: Data) => ReactNode;
 }
 

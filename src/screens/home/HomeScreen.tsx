@@ -1,7 +1,9 @@
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IconButton } from '../../components/controls/IconButton';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { UnsavedNotice } from '../../components/results/UnsavedNotice';
@@ -20,6 +22,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <ThemedText role="heading" variant="screenTitle">
           {t('common.appName')}
         </ThemedText>
+        <IconButton
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
       </View>
       <ScrollContent>
         <TodayFigures />

@@ -5,15 +5,20 @@ import { View } from 'react-native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { useMatchTotals } from '../../hooks/matchQueries';
 import { useCardTotals } from '../../hooks/statisticsQueries';
+import { MatchesTab } from './components/MatchesTab';
 import { PracticeTabs } from './components/PracticeTabs';
 
-const TABS = ['overview', 'cards'] as const;
+const TABS = ['overview', 'cards', 'matches'] as const;
 
 export function StatsScreen(): ReactNode {
   const { t } = useTranslation();
   const cardTotalsQuery = useCardTotals();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
+  const { data: overallMatchTotals = [] } = useMatchTotals('overall');
+  const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>();
+  const hasOnlyMatches = cardTotalsQuery.data?.length === 0 && overallMatchTotals.length > 0;
+  const tab = selectedTab ?? (hasOnlyMatches ? 'matches' : 'overview');
 
   return (
     <ScreenLayout title={t('stats.title')} isScrollable={false}>
@@ -23,12 +28,16 @@ export function StatsScreen(): ReactNode {
           options={TABS}
           getOptionLabel={option => t(`stats.tabs.${option}`)}
           value={tab}
-          onChange={setTab}
+          onChange={setSelectedTab}
         />
       </View>
-      <QueryContent query={cardTotalsQuery}>
-        {cardTotals => <PracticeTabs tab={tab} cardTotals={cardTotals} />}
-      </QueryContent>
+      {tab === 'matches' ? (
+        <MatchesTab />
+      ) : (
+        <QueryContent query={cardTotalsQuery}>
+          {cardTotals => <PracticeTabs tab={tab} cardTotals={cardTotals} />}
+        </QueryContent>
+      )}
     </ScreenLayout>
   );
 }

@@ -1,0 +1,9 @@
+import type { TFunction } from 'i18next';
+
+import { sortByCustomOrder } from '../../domain/cards/customOrder';
+import { getCard } from '../../domain/cards/deck';
+
+export function formatOverlap(t: TFunction, overlappingIds: readonly number[]): string {
+  const cards = sortByCustomOrder(overlappingIds.map(getCard));
+  return t('matches.overlap', { cards: cards.map(card => card.kimariji).join('・') });
+}
