@@ -123,6 +123,8 @@ export const en = {
     layoutHint: 'Not set yet',
     matchesHint: 'Keep a record',
     matchRecord: '{{winCount}} won, {{lossCount}} lost',
+    study: 'Study',
+    reviewDone: 'Done',
   },
   trainer: {
     title: 'Trainer',
@@ -147,6 +149,15 @@ export const en = {
     skipped: 'Skipped',
     wrongCount_one: '{{count}} wrong',
     wrongCount_other: '{{count}} wrong',
+    inputMethod: 'Type with',
+    inputMethods: {
+      keyboard: 'Keyboard',
+      pad: 'Kana pad',
+    },
+    inputHints: {
+      keyboard: "Your phone's keyboard, in kana or romaji.",
+      pad: 'A built-in flick pad. No Japanese keyboard needed.',
+    },
   },
   modes: {
     trainerUpperVerse: 'Trainer, upper verse',
@@ -531,5 +542,51 @@ export const en = {
     privacy:
       'Hayatori works offline and sends your records nowhere. Export them now and then to keep a copy.',
     version: 'Version {{version}}',
+  },
+  lessons: {
+    title: 'Lessons',
+    allDone: 'You have finished every lesson.',
+    completed: 'Completed',
+    continue: 'Start lesson {{number}}',
+    introTitle: 'The first sounds decide the card',
+    introReading:
+      'A reader recites the first half of a poem. The cards in front of you, the torifuda, show only the second half. Whoever touches the matching card first takes it.',
+    introKimariji:
+      "You don't need the whole poem. Only one of the 100 starts with ちは (chiha), so those two sounds are its kimariji: hear them and go. These lessons teach you to see a torifuda and say its kimariji.",
+    introHear: 'You hear',
+    introTake: 'You take',
+    name: 'Lesson {{number}}',
+    next: 'Next lesson',
+    previous: 'Previous',
+    progress: '{{cardCount}} of 100 cards',
+    startQuiz: 'Test yourself',
+    torifudaOpening: 'The torifuda starts',
+  },
+  mnemonic: {
+    title: 'Mnemonic',
+    add: 'Write your own',
+    edit: 'Edit mnemonic',
+    hint: 'A phrase that links the torifuda to its kimariji. It appears when you skip this card.',
+    placeholder: 'むきになる: む → きりたち…',
+  },
+  review: {
+    title: 'Daily Review',
+    doneTitle: 'Done for today',
+    newTitle: 'Nothing to review yet',
+    newMessage: 'Cards you learn come back here just before you would forget them.',
+    nextDue: 'Your next cards are due on {{date}}.',
+    openLessons: 'Open Lessons',
+    reasons: {
+      due: 'Due',
+      lost: 'Lost in a match',
+      weak: 'Weak',
+      slow: 'Slow',
+    },
+    start_one: 'Review {{count}} card',
+    start_other: 'Review {{count}} cards',
+  },
+  pad: {
+    backspace: 'Backspace',
+    voicing: 'Voicing mark',
   },
 } as const;

@@ -122,6 +122,8 @@ export const ja: Translation<typeof en> = {
     layoutHint: '未設定',
     matchesHint: '記録をつける',
     matchRecord: '{{winCount}}勝{{lossCount}}敗',
+    study: '学習',
+    reviewDone: '完了',
   },
   trainer: {
     title: '決まり字',
@@ -145,6 +147,15 @@ export const ja: Translation<typeof en> = {
     skip: 'パス',
     skipped: 'パス',
     wrongCount_other: '誤答{{count}}回',
+    inputMethod: '入力方法',
+    inputMethods: {
+      keyboard: 'キーボード',
+      pad: 'かなパッド',
+    },
+    inputHints: {
+      keyboard: '端末のキーボードで、かなかローマ字を入力します。',
+      pad: 'アプリ内のフリック入力を使います。',
+    },
   },
   modes: {
     trainerUpperVerse: '決まり字（上の句）',
@@ -517,5 +528,50 @@ export const ja: Translation<typeof en> = {
     privacy:
       'Hayatoriはオフラインで動き、記録を外部に送りません。ときどき書き出して控えを残してください。',
     version: 'バージョン {{version}}',
+  },
+  lessons: {
+    title: 'レッスン',
+    allDone: 'すべてのレッスンを終えました。',
+    completed: '修了',
+    continue: 'レッスン{{number}}を始める',
+    introTitle: '最初の数音で札が決まります',
+    introReading:
+      '読手が上の句を読みます。場に並ぶ取り札には下の句だけが書かれていて、対応する札に先に触れた方がその札を取ります。',
+    introKimariji:
+      '歌をすべて覚える必要はありません。「ちは」で始まる歌は一首だけなので、この二音を聞けば札が取れます。これが決まり字です。レッスンでは、取り札を見て決まり字を言えるように練習します。',
+    introHear: '聞こえたら',
+    introTake: 'この札を取る',
+    name: 'レッスン{{number}}',
+    next: '次のレッスン',
+    previous: '前へ',
+    progress: '{{cardCount}} / 100枚',
+    startQuiz: 'テストする',
+    torifudaOpening: '取り札の書き出し',
+  },
+  mnemonic: {
+    title: '語呂',
+    add: '語呂を書く',
+    edit: '語呂を編集',
+    hint: '取り札と決まり字を結びつける言葉です。この札をパスしたときに表示されます。',
+    placeholder: '例：むきになる（む → きりたち…）',
+  },
+  review: {
+    title: '今日の復習',
+    doneTitle: '今日の復習は完了です',
+    newTitle: '復習する札はまだありません',
+    newMessage: '覚えた札が、忘れかけた頃にここへ戻ってきます。',
+    nextDue: '次の復習は{{date}}です。',
+    openLessons: 'レッスンを開く',
+    reasons: {
+      due: '復習日',
+      lost: '試合で取られた',
+      weak: '苦手',
+      slow: '遅い',
+    },
+    start_other: '{{count}}枚を復習',
+  },
+  pad: {
+    backspace: '1文字消す',
+    voicing: '濁点・半濁点',
   },
 };

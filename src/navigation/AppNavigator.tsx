@@ -22,6 +22,9 @@ import { CardPickerScreen } from '../screens/picker/CardPickerScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
+import { DailyReviewScreen } from '../screens/study/DailyReviewScreen';
+import { LessonListScreen } from '../screens/study/LessonListScreen';
+import { LessonScreen } from '../screens/study/LessonScreen';
 import { TrainerResultScreen } from '../screens/trainer/TrainerResultScreen';
 import { TrainerRunScreen } from '../screens/trainer/TrainerRunScreen';
 import { TrainerSetupScreen } from '../screens/trainer/TrainerSetupScreen';
@@ -74,6 +77,9 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="LessonList" component={LessonListScreen} />
+        <Stack.Screen name="Lesson" component={LessonScreen} />
+        <Stack.Screen name="DailyReview" component={DailyReviewScreen} />
         <Stack.Group screenOptions={RUN_OPTIONS}>
           <Stack.Screen name="TrainerRun" component={TrainerRunScreen} />
           <Stack.Screen name="FlowRun" component={FlowRunScreen} />

@@ -43,6 +43,9 @@ export type RootStackParamList = {
   MatchEditor: { match?: Match };
   Settings: undefined;
   About: undefined;
+  LessonList: undefined;
+  Lesson: { lessonNumber: number };
+  DailyReview: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

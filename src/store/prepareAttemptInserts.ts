@@ -2,8 +2,8 @@ import type { Database } from '@nozbe/watermelondb';
 
 import type { Attempt } from '../domain/sessions/Attempt';
 import { addToCardTotals, addToDailyTotals } from '../domain/statistics/addAttempt';
-import { type BatchOperation, prepareChange, prepareInsert } from './database/records';
-import { resolveChanges, resolveUpserts } from './database/resolveChanges';
+import { type BatchOperation, prepareInsert } from './database/records';
+import { prepareChanges, resolveUpserts } from './database/resolveChanges';
 import {
   attemptsTable,
   cardTotalsTable,
@@ -19,23 +19,21 @@ export async function prepareAttemptInserts(
 ): Promise<BatchOperation[]> {
   const attemptChanges = await resolveUpserts(database, attemptsTable, attempts, () => false);
   const newAttempts = attemptChanges.map(change => change.record);
-  const cardChanges = await resolveChanges(
-    database,
-    cardTotalsTable,
-    newAttempts,
-    getCardTotalsId,
-    addToCardTotals,
-  );
-  const dayChanges = await resolveChanges(
-    database,
-    dailyTotalsTable,
-    newAttempts,
-    getDailyTotalsId,
-    addToDailyTotals,
-  );
   return [
     ...newAttempts.map(attempt => prepareInsert(attemptsTable, attempt)),
-    ...cardChanges.map(change => prepareChange(cardTotalsTable, change)),
-    ...dayChanges.map(change => prepareChange(dailyTotalsTable, change)),
+    ...(await prepareChanges(
+      database,
+      cardTotalsTable,
+      newAttempts,
+      getCardTotalsId,
+      addToCardTotals,
+    )),
+    ...(await prepareChanges(
+      database,
+      dailyTotalsTable,
+      newAttempts,
+      getDailyTotalsId,
+      addToDailyTotals,
+    )),
   ];
 }

@@ -2,9 +2,16 @@ import { type Database, Q } from '@nozbe/watermelondb';
 
 import { isNewBest, type PersonalBest } from '../domain/sessions/PersonalBest';
 import type { SessionUpdate } from '../domain/sessions/sessionUpdate';
+import { affectsSchedule, updateSchedule } from '../domain/study/updateSchedule';
 import { fetchRecords, prepareUpdate, writeBatch } from './database/records';
-import { prepareUpserts } from './database/resolveChanges';
-import { lessonCompletionsTable, personalBestsTable, sessionsTable } from './database/tables';
+import { prepareChanges, prepareUpserts } from './database/resolveChanges';
+import {
+  getCardRecordId,
+  lessonCompletionsTable,
+  personalBestsTable,
+  reviewSchedulesTable,
+  sessionsTable,
+} from './database/tables';
 import { prepareAttemptInserts } from './prepareAttemptInserts';
 
 export interface SessionStore {
@@ -25,6 +32,13 @@ export function createSessionStore(database: Database): SessionStore {
       return writeBatch(database, async () => [
         ...(await prepareUpserts(database, sessionsTable, sessions)),
         ...(await prepareAttemptInserts(database, attempts)),
+        ...(await prepareChanges(
+          database,
+          reviewSchedulesTable,
+          attempts.filter(affectsSchedule),
+          getCardRecordId,
+          updateSchedule,
+        )),
         ...(await prepareUpserts(database, personalBestsTable, bests, isNewBest)),
         ...(await prepareUpserts(database, lessonCompletionsTable, completedLessons)),
       ]);

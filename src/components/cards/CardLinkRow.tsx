@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Card } from '../../domain/cards/Card';
+import { useOpenCardDetail } from '../../hooks/useOpenCardDetail';
 import { CardRow } from './CardRow';
 
 interface Props {
@@ -11,9 +11,9 @@ interface Props {
 
 /** A `CardRow` that opens Card Detail. */
 export function CardLinkRow({ card, children }: Props): ReactNode {
-  const navigation = useNavigation();
+  const openCardDetail = useOpenCardDetail();
   return (
-    <CardRow card={card} onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}>
+    <CardRow card={card} onPress={() => openCardDetail(card.id)}>
       {children}
     </CardRow>
   );

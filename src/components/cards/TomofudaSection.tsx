@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import type { Card } from '../../domain/cards/Card';
 import { getKimarijiRomaji } from '../../domain/cards/cardText';
 import { getTomofuda } from '../../domain/cards/relatedCards';
+import { useOpenCardDetail } from '../../hooks/useOpenCardDetail';
 import { ROW_CLASS } from '../controls/RowText';
 import { Badge } from '../feedback/Badge';
 import { Section } from '../layout/Section';
@@ -18,7 +18,7 @@ import { Torifuda } from './Torifuda';
 /** Explains which sound tells `card` from the cards that open like it. */
 export function TomofudaSection({ card }: { card: Card }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openCardDetail = useOpenCardDetail();
   const tomofuda = getTomofuda(card);
   const decidingKana = card.kimarijiReading.slice(-1);
 
@@ -44,7 +44,7 @@ export function TomofudaSection({ card }: { card: Card }): ReactNode {
           key={listedCard.id}
           role="button"
           disabled={listedCard === card}
-          onPress={() => navigation.navigate('CardDetail', { cardId: listedCard.id })}
+          onPress={() => openCardDetail(listedCard.id)}
           className={clsx(ROW_CLASS, 'active:opacity-50')}
         >
           <Torifuda card={listedCard} width={THUMBNAIL_WIDTH} />

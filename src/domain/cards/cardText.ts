@@ -21,6 +21,19 @@ export function getReading(card: Card): string {
   return card.upperVerseReading.replaceAll(' ', '');
 }
 
+export function joinKimariji(cards: readonly Card[]): string {
+  return cards.map(card => card.kimariji).join('・');
+}
+
+/** Returns the first printed column. */
+export function getTorifudaOpening(card: Card): string {
+  return card.torifudaText.slice(0, TORIFUDA_COLUMN_LENGTH);
+}
+
+export function getTorifudaOpeningRomaji(card: Card): string {
+  return toRomaji(getTorifudaOpening(card));
+}
+
 /** Returns the three printed columns in reading order, right to left. */
 export function getTorifudaColumns({ torifudaText }: Card): string[] {
   return [

@@ -1,5 +1,5 @@
 import { type Card, SOUND_GROUPS, type SoundGroup } from './Card';
-import { CARDS } from './deck';
+import { CARDS, getCard } from './deck';
 
 function compareByCustomOrder(first: Card, second: Card): number {
   const groupDifference =
@@ -10,6 +10,13 @@ function compareByCustomOrder(first: Card, second: Card): number {
 /** Sorts by sound group, then by `groupOrder`. */
 export function sortByCustomOrder(cards: readonly Card[]): Card[] {
   return [...cards].sort(compareByCustomOrder);
+}
+
+/** Sorts items by the custom order of their cards. */
+export function sortByCardOrder<Item extends { cardId: number }>(items: readonly Item[]): Item[] {
+  return [...items].sort((first, second) =>
+    compareByCustomOrder(getCard(first.cardId), getCard(second.cardId)),
+  );
 }
 
 /** Returns the cards of `soundGroup` in the custom order. */

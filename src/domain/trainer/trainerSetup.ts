@@ -8,6 +8,7 @@ export const trainerSetupSchema = z.object({
     .union([z.literal(10), z.literal(20), z.literal(50), z.literal('all')])
     .default(10),
   order: z.enum(['random', 'canonical']).default('random'),
+  inputMethod: z.enum(['keyboard', 'pad']).default('keyboard'),
 });
 
 /** The choices that Trainer Setup remembers. */

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CardFace } from '../../components/cards/CardFace';
 import { CardLinkRow } from '../../components/cards/CardLinkRow';
 import { KimarijiHeading } from '../../components/cards/KimarijiHeading';
+import { MnemonicSection } from '../../components/cards/MnemonicSection';
 import { TomofudaSection } from '../../components/cards/TomofudaSection';
 import { ActionButton } from '../../components/controls/ActionButton';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
@@ -50,6 +51,7 @@ export function CardDetailScreen({ route }: ScreenProps<'CardDetail'>): ReactNod
           {card.poetName}
         </ThemedText>
       </Section>
+      <MnemonicSection card={card} />
       <CardFigures cardId={card.id} />
       <TomofudaSection card={card} />
       {similarCards.length > 0 && (

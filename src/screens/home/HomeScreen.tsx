@@ -11,6 +11,7 @@ import { ThemedText } from '../../components/ThemedText';
 import type { ScreenProps } from '../../navigation/types';
 import { PracticeTiles } from './components/PracticeTiles';
 import { RecordTiles } from './components/RecordTiles';
+import { StudyRows } from './components/StudyRows';
 import { TodayFigures } from './components/TodayFigures';
 import { TrainerPanel } from './components/TrainerPanel';
 
@@ -34,6 +35,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <TrainerPanel onPress={() => navigation.navigate('TrainerSetup')} />
         <PracticeTiles />
         <RecordTiles />
+        <StudyRows />
       </ScrollContent>
     </ScreenFrame>
   );

@@ -1,6 +1,8 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MenuRow } from '../../components/controls/MenuRow';
 import { MetricRow } from '../../components/figures/MetricRow';
 import { Seconds } from '../../components/figures/Quantity';
 import { Section } from '../../components/layout/Section';
@@ -8,8 +10,10 @@ import { AnswerList } from '../../components/results/AnswerList';
 import { describeBestComparison } from '../../components/results/describeBestComparison';
 import { ResultHeadline } from '../../components/results/ResultHeadline';
 import { ResultLayout } from '../../components/results/ResultLayout';
+import { joinKimariji } from '../../domain/cards/cardText';
 import { MIN_BEST_CARD_COUNT } from '../../domain/sessions/PersonalBest';
 import { sortWorstFirst, summarizeAnswers } from '../../domain/sessions/summarizeAnswers';
+import { findNextLesson } from '../../domain/study/lessons';
 import {
   getTrainerBestCandidate,
   MIN_BEST_DISTINCT_CARD_COUNT,
@@ -24,6 +28,7 @@ export function TrainerResultScreen({
   const { t } = useTranslation();
   const { config, answers, totalMs, bestComparison } = route.params;
   const summary = summarizeAnswers(answers);
+  const nextLesson = findNextLesson(config.lessonId);
   const bestCandidate = getTrainerBestCandidate(answers);
   const caption = bestCandidate
     ? describeBestComparison(t, bestCandidate.valueMs, bestComparison.previousBestMs)
@@ -60,6 +65,14 @@ export function TrainerResultScreen({
                 { label: t('result.slowest'), durationMs: summary.slowestMs },
               ]}
             />
+            {nextLesson && (
+              <MenuRow
+                icon={BookOpen}
+                title={t('lessons.next')}
+                description={joinKimariji(nextLesson.cards)}
+                onPress={() => navigation.replace('Lesson', { lessonNumber: nextLesson.number })}
+              />
+            )}
             <Section title={t('result.worstFirst')} />
           </>
         }

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/controls/ActionButton';
 import { SessionLayout } from '../../components/session/SessionLayout';
+import { useSetting } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/types';
 import { KeyboardAnswerInput } from './components/KeyboardAnswerInput';
+import { PadAnswerInput } from './components/PadAnswerInput';
 import { QuestionCard } from './components/QuestionCard';
 import { QuestionStatus } from './components/QuestionStatus';
 import { useTrainerRun } from './useTrainerRun';
@@ -12,6 +14,8 @@ import { useTrainerRun } from './useTrainerRun';
 export function TrainerRunScreen(props: ScreenProps<'TrainerRun'>): ReactNode {
   const { t } = useTranslation();
   const { run, session, dispatch } = useTrainerRun(props);
+  const { inputMethod } = useSetting('trainerSetup');
+  const AnswerInput = inputMethod === 'pad' ? PadAnswerInput : KeyboardAnswerInput;
   const isRevealing = run.phase === 'revealing';
 
   function dispatchText(
@@ -31,7 +35,7 @@ export function TrainerRunScreen(props: ScreenProps<'TrainerRun'>): ReactNode {
     >
       <QuestionCard run={run} prompt={props.route.params.prompt} />
       <QuestionStatus run={run} clock={session} />
-      <KeyboardAnswerInput
+      <AnswerInput
         resetCount={run.inputResetCount}
         isCorrect={run.phase === 'flashing'}
         isPaused={session.isPaused}
@@ -49,7 +53,7 @@ export function TrainerRunScreen(props: ScreenProps<'TrainerRun'>): ReactNode {
           }
           className="min-w-[84px]"
         />
-      </KeyboardAnswerInput>
+      </AnswerInput>
     </SessionLayout>
   );
 }

@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../navigation/types';
 export function TrainerSetupScreen({ navigation }: ScreenProps<'TrainerSetup'>): ReactNode {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
-  const [{ prompt, questionCount, order }, updateSetup] = useSetup('trainerSetup');
+  const [{ prompt, questionCount, order, inputMethod }, updateSetup] = useSetup('trainerSetup');
   const filterDesc = useSetting('lastFilter');
   const filter = parseCardFilter(filterDesc);
   const cardIds = getCardIds(useFilteredCards(filter));
@@ -60,6 +60,14 @@ export function TrainerSetupScreen({ navigation }: ScreenProps<'TrainerSetup'>):
         getOptionLabel={option => t(`trainer.orders.${option}`)}
         value={order}
         onChange={value => updateSetup({ order: value })}
+      />
+      <SegmentedField
+        label={t('trainer.inputMethod')}
+        options={['keyboard', 'pad']}
+        getOptionLabel={option => t(`trainer.inputMethods.${option}`)}
+        hint={t(`trainer.inputHints.${inputMethod}`)}
+        value={inputMethod}
+        onChange={value => updateSetup({ inputMethod: value })}
       />
       <PersonalBestLine
         bestKey={getTrainerBestKey(config)}

@@ -51,3 +51,15 @@ export async function prepareUpserts<Item>(
   const changes = await resolveUpserts(database, table, records, shouldReplace);
   return changes.map(change => prepareChange(table, change));
 }
+
+/** Returns the result of `resolveChanges` as batch operations. */
+export async function prepareChanges<Item, Input>(
+  database: Database,
+  table: Table<Item>,
+  inputs: readonly Input[],
+  getRecordId: (input: Input) => string,
+  applyInput: (current: Item | undefined, input: Input) => Item,
+): Promise<BatchOperation[]> {
+  const changes = await resolveChanges(database, table, inputs, getRecordId, applyInput);
+  return changes.map(change => prepareChange(table, change));
+}

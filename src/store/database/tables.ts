@@ -123,7 +123,11 @@ export const matchTotalsTable = defineTable<MatchTotals>('match_totals', getMatc
   foulCount: NUMBER,
 });
 
-export const mnemonicsTable = defineTable<Mnemonic>('mnemonics', ({ cardId }) => String(cardId), {
+export function getCardRecordId({ cardId }: { cardId: number }): string {
+  return String(cardId);
+}
+
+export const mnemonicsTable = defineTable<Mnemonic>('mnemonics', getCardRecordId, {
   cardId: NUMBER,
   text: STRING,
   updatedAt: UPDATED_AT,
@@ -137,7 +141,7 @@ export const lessonCompletionsTable = defineTable<LessonCompletion>(
 
 export const reviewSchedulesTable = defineTable<ReviewSchedule>(
   'review_schedules',
-  ({ cardId }) => String(cardId),
+  getCardRecordId,
   {
     cardId: NUMBER,
     stability: NUMBER,
