@@ -14,11 +14,17 @@ import { FlowResultScreen } from '../screens/flow/FlowResultScreen';
 import { FlowRunScreen } from '../screens/flow/FlowRunScreen';
 import { FlowSetupScreen } from '../screens/flow/FlowSetupScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ChangeResultScreen } from '../screens/kimarijiChange/ChangeResultScreen';
+import { ChangeRunScreen } from '../screens/kimarijiChange/ChangeRunScreen';
+import { ChangeSetupScreen } from '../screens/kimarijiChange/ChangeSetupScreen';
 import { LayoutEditorScreen } from '../screens/layouts/LayoutEditorScreen';
 import { LayoutListScreen } from '../screens/layouts/LayoutListScreen';
 import { MatchEditorScreen } from '../screens/matches/MatchEditorScreen';
 import { MatchListScreen } from '../screens/matches/MatchListScreen';
 import { CardPickerScreen } from '../screens/picker/CardPickerScreen';
+import { PracticeMatchScreen } from '../screens/practiceMatch/PracticeMatchScreen';
+import { PracticeReviewScreen } from '../screens/practiceMatch/PracticeReviewScreen';
+import { PracticeSetupScreen } from '../screens/practiceMatch/PracticeSetupScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
@@ -80,12 +86,18 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="LessonList" component={LessonListScreen} />
         <Stack.Screen name="Lesson" component={LessonScreen} />
         <Stack.Screen name="DailyReview" component={DailyReviewScreen} />
+        <Stack.Screen name="ChangeSetup" component={ChangeSetupScreen} />
+        <Stack.Screen name="ChangeResult" component={ChangeResultScreen} />
+        <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
+        <Stack.Screen name="PracticeReview" component={PracticeReviewScreen} />
         <Stack.Group screenOptions={RUN_OPTIONS}>
           <Stack.Screen name="TrainerRun" component={TrainerRunScreen} />
           <Stack.Screen name="FlowRun" component={FlowRunScreen} />
+          <Stack.Screen name="ChangeRun" component={ChangeRunScreen} />
         </Stack.Group>
         <Stack.Group screenOptions={BOARD_OPTIONS}>
           <Stack.Screen name="BoardRun" component={BoardRunScreen} />
+          <Stack.Screen name="PracticeMatch" component={PracticeMatchScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -5,8 +5,11 @@ import type { BoardConfig } from '../domain/board/boardSetup';
 import type { HomeSlots } from '../domain/board/dealBoard';
 import type { FlowAnswer } from '../domain/flow/flowRun';
 import type { FlowConfig } from '../domain/flow/flowSetup';
+import type { KimarijiChangeSetup } from '../domain/kimarijiChange/kimarijiChangeSetup';
 import type { LayoutContent } from '../domain/layouts/Layout';
 import type { Match } from '../domain/matches/Match';
+import type { MatchReview } from '../domain/practiceMatch/createMatchReview';
+import type { PracticeMatchSetup } from '../domain/practiceMatch/practiceMatchSetup';
 import type { Answer } from '../domain/sessions/Attempt';
 import type { BestComparison } from '../domain/sessions/PersonalBest';
 import type { TrainerConfig } from '../domain/trainer/trainerSetup';
@@ -46,6 +49,12 @@ export type RootStackParamList = {
   LessonList: undefined;
   Lesson: { lessonNumber: number };
   DailyReview: undefined;
+  ChangeSetup: undefined;
+  ChangeRun: KimarijiChangeSetup;
+  ChangeResult: { setup: KimarijiChangeSetup; answers: readonly Answer[] };
+  PracticeSetup: undefined;
+  PracticeMatch: { setup: PracticeMatchSetup; homeSlots: HomeSlots };
+  PracticeReview: { setup: PracticeMatchSetup; homeSlots: HomeSlots; review: MatchReview };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { FLASH_DURATION_MS, START_DELAY_MS } from '../../src/domain/trainer/trainerRun';
+import { START_DELAY_MS } from '../../src/domain/sessions/promptTiming';
+import { FLASH_DURATION_MS } from '../../src/domain/trainer/trainerRun';
 import { findCardByLabel } from '../findCardByLabel';
 import { advanceTime, advanceToNextFrame, getLabel, press } from './common';
 

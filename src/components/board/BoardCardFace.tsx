@@ -13,7 +13,7 @@ import { ThemedText } from '../ThemedText';
 const INVERTED_STYLE = { transform: [{ rotate: '180deg' }] };
 
 const MARK_CLASSES: Record<CardMark, string> = {
-  read: '-inset-0.5 border-[3px] border-primary',
+  raised: '-inset-0.5 border-[3px] border-primary',
   wrong: '-inset-0.5 border-[3px] border-destructive',
   received: '-inset-0.5 border-[3px] border-dashed border-primary',
   overflow: '-inset-0.5 border-2 border-dashed border-foreground',

@@ -58,7 +58,7 @@ export const BoardCardView = memo(function BoardCardView({
   const positionStyle = useAnimatedStyle(() => {
     const drag = dragState.get();
     const isDragged = drag?.cardId === cardId;
-    const isRaised = isDragged || mark === 'read';
+    const isRaised = isDragged || mark === 'raised';
     return {
       zIndex: isRaised ? 2 : Number(mark !== undefined),
       transform: [

@@ -75,7 +75,7 @@ describe('Blind', () => {
     const run = applyEvents([answerWith(2)], { mode: 'blind' });
 
     expect([getCardAppearance(run, 1), getCardAppearance(run, 2)]).toEqual([
-      { mark: 'read' },
+      { mark: 'raised' },
       { mark: 'wrong' },
     ]);
   });

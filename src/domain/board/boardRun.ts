@@ -1,5 +1,5 @@
 import { getItemAt } from '../collections/getItemAt';
-import { getReactionMs } from '../sessions/getReactionMs';
+import { getReactionMs } from '../sessions/promptTiming';
 import type { AreaAnswer } from './areaTotals';
 import { type BoardPosition, findBoardCard, moveCard, removeCard } from './board';
 import type { BoardConfig } from './boardSetup';

@@ -1,7 +1,7 @@
 import type { BoardRun } from './boardRun';
 
-/** `read` is the card that was read, and `wrong` one touched instead of it. */
-export type CardMark = 'read' | 'wrong' | 'overflow' | 'received';
+/** `raised` is the card that was read or is about to be sent; `wrong` is one touched in error. */
+export type CardMark = 'raised' | 'wrong' | 'overflow' | 'received';
 
 export interface CardAppearance {
   readonly isFaceDown?: boolean;
@@ -13,7 +13,7 @@ export function getCardAppearance(run: BoardRun, cardId: number): CardAppearance
     return run.overflowCardIds.includes(cardId) ? { mark: 'overflow' } : {};
 
   const answer = run.answers[run.readIndex];
-  if (cardId === answer?.cardId) return { mark: 'read' };
+  if (cardId === answer?.cardId) return { mark: 'raised' };
   if (cardId === answer?.touchedCardId) return { mark: 'wrong' };
   const isStillToBeRead = run.readingOrder.includes(cardId, run.readIndex);
   return run.mode === 'blind' && isStillToBeRead ? { isFaceDown: true } : {};

@@ -1,7 +1,7 @@
 import { getItemAt } from '../collections/getItemAt';
 import { type RandomSource, shuffleItems } from '../random/random';
 import type { Answer } from '../sessions/Attempt';
-import { getReactionMs } from '../sessions/getReactionMs';
+import { getReactionMs } from '../sessions/promptTiming';
 import type { FlowConfig } from './flowSetup';
 
 export const COUNTDOWN_MS = 3000;

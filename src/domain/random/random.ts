@@ -1,5 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 
+import { getItemAt } from '../collections/getItemAt';
+
 /** Returns a uniformly distributed number in [0, 1), like `Math.random`. */
 export type RandomSource = () => number;
 
@@ -8,7 +10,7 @@ export function shuffleItems<Item>(items: readonly Item[], random: RandomSource)
   return sortBy(items, () => random());
 }
 
-/** Returns an integer in [0, length). */
-export function getRandomIndex(length: number, random: RandomSource): number {
-  return Math.floor(random() * length);
+/** Maps `randomValue`, in [0, 1), to one of `items`. */
+export function chooseItem<Item>(items: readonly Item[], randomValue: number): Item {
+  return getItemAt(items, Math.floor(randomValue * items.length));
 }

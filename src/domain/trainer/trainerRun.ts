@@ -3,10 +3,8 @@ import { getCard } from '../cards/deck';
 import { isCorrectAnswer } from '../cards/isCorrectAnswer';
 import { getItemAt } from '../collections/getItemAt';
 import type { Answer } from '../sessions/Attempt';
-import { getReactionMs } from '../sessions/getReactionMs';
+import { getReactionMs, START_DELAY_MS } from '../sessions/promptTiming';
 
-/** Outlasts the navigation transition and the opening of the keyboard. */
-export const START_DELAY_MS = 500;
 export const FLASH_DURATION_MS = 250;
 
 /** Every `…AtMs` value is in session time, which excludes pauses. */

@@ -1,6 +1,7 @@
+import { START_DELAY_MS } from '../sessions/promptTiming';
 import type { SessionPlan, SessionProgress } from '../sessions/sessionUpdate';
 import { getTrainerBestCandidate, getTrainerBestKey } from './trainerBest';
-import { START_DELAY_MS, type TrainerRun } from './trainerRun';
+import type { TrainerRun } from './trainerRun';
 import { getQuestionCount, type TrainerConfig } from './trainerSetup';
 
 export function getTrainerPlan(config: TrainerConfig): SessionPlan {

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AreaResults } from '../../components/board/AreaResults';
 import { formatFullArea } from '../../components/board/formatArea';
-import { MetricRow } from '../../components/figures/MetricRow';
-import { Seconds } from '../../components/figures/Quantity';
 import { Section } from '../../components/layout/Section';
 import { AnswerList } from '../../components/results/AnswerList';
-import { ResultHeadline } from '../../components/results/ResultHeadline';
+import { AnswerSummaryHeader } from '../../components/results/AnswerSummaryHeader';
 import { ResultLayout } from '../../components/results/ResultLayout';
 import { findSlowestArea } from '../../domain/board/areaTotals';
 import { sortWorstFirst, summarizeAnswers } from '../../domain/sessions/summarizeAnswers';
@@ -17,29 +15,18 @@ import type { ScreenProps } from '../../navigation/types';
 export function BoardResultScreen({ navigation, route }: ScreenProps<'BoardResult'>): ReactNode {
   const { t } = useTranslation();
   const { answers, ...runParams } = route.params;
-  const { averageMs, correctCount, fastestMs, slowestMs, missedCardIds } =
-    summarizeAnswers(answers);
+  const { missedCardIds } = summarizeAnswers(answers);
   const slowestArea = findSlowestArea(answers);
 
   const header = (
     <>
-      <ResultHeadline
-        label={t('result.average')}
+      <AnswerSummaryHeader
+        answers={answers}
         caption={
           slowestArea
             ? t('board.slowestArea', { area: formatFullArea(t, slowestArea) })
             : t('board.noSlowestArea')
         }
-      >
-        <Seconds variant="metricLarge" durationMs={averageMs} />
-      </ResultHeadline>
-      <MetricRow
-        metrics={[
-          { label: t('board.hits'), value: String(correctCount) },
-          { label: t('board.misses'), value: String(answers.length - correctCount) },
-          { label: t('result.fastest'), durationMs: fastestMs },
-          { label: t('result.slowest'), durationMs: slowestMs },
-        ]}
       />
       <AreaResults answers={answers} />
       <Section title={t('result.worstFirst')} />

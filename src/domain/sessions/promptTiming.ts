@@ -1,3 +1,6 @@
+/** The delay before a first prompt. It outlasts the navigation transition and the keyboard's. */
+export const START_DELAY_MS = 500;
+
 /**
  * Returns the whole milliseconds from a prompt to an input, both in session time, or `null` if the
  * input precedes the prompt and must be discarded. `shownAtMs` is `null` until the prompt is drawn.
