@@ -1,5 +1,13 @@
+import type { ReadableFile } from '../src/domain/backup/readBackup';
 import type { Files } from '../src/services/Services';
-import { createReadableFile } from './createReadableFile';
+
+function createReadableFile(file: File): ReadableFile {
+  return {
+    byteCount: file.size,
+    readBytes: async (offset, length) =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+  };
+}
 
 function downloadFile(file: File): Promise<void> {
   const link = document.createElement('a');

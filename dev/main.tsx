@@ -5,8 +5,8 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import { createRoot } from 'react-dom/client';
 
+import { createPreviewServices } from './createPreviewServices';
 import { PhoneInsets } from './PhoneInsets';
-import { previewServices } from './previewServices';
 
 const container = document.getElementById('root');
 if (!container) throw new Error('Expected an element with id "root" in index.html');
@@ -17,9 +17,12 @@ await Promise.all([
   ...Array.from(document.fonts, font => font.load()),
 ]);
 const { App } = await import('../App');
+const services = await createPreviewServices(new URLSearchParams(location.search));
 
+// The start-up benchmark measures from this mark.
+performance.mark('render');
 createRoot(container).render(
   <PhoneInsets container={container}>
-    <App services={previewServices} />
+    <App services={services} />
   </PhoneInsets>,
 );

@@ -2,7 +2,7 @@ import type { DatabaseAdapter } from '@nozbe/watermelondb';
 
 import type { AdapterOptions } from '../../src/store/database/openDatabase';
 import type { KeyValueStorage } from '../../src/store/keyValueStorage';
-import { createLokiAdapter } from './createLokiAdapter';
+import { openLokiAdapter } from './openLokiAdapter';
 
 export function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
@@ -14,7 +14,5 @@ export function createMemoryStorage(): KeyValueStorage {
 }
 
 export function openMemoryAdapter(options: AdapterOptions): Promise<DatabaseAdapter> {
-  return Promise.resolve(
-    createLokiAdapter({ ...options, dbName: 'memory', extraLokiOptions: { autosave: false } }),
-  );
+  return openLokiAdapter({ ...options, dbName: 'memory', extraLokiOptions: { autosave: false } });
 }

@@ -3,7 +3,7 @@ import type { DatabaseAdapter } from '@nozbe/watermelondb';
 import { type AdapterOptions, openDatabase } from '../../src/store/database/openDatabase';
 import type { KeyValueStorage } from '../../src/store/keyValueStorage';
 import { createRepository, type Repository } from '../../src/store/Repository';
-import { createLokiAdapter } from './createLokiAdapter';
+import { openLokiAdapter } from './openLokiAdapter';
 
 const AUTOSAVE_INTERVAL_MS = 100;
 
@@ -14,13 +14,11 @@ const browserStorage: KeyValueStorage = {
 };
 
 function openIndexedDbAdapter(options: AdapterOptions): Promise<DatabaseAdapter> {
-  return Promise.resolve(
-    createLokiAdapter({
-      ...options,
-      dbName: 'hayatori',
-      extraLokiOptions: { autosaveInterval: AUTOSAVE_INTERVAL_MS },
-    }),
-  );
+  return openLokiAdapter({
+    ...options,
+    dbName: 'hayatori',
+    extraLokiOptions: { autosaveInterval: AUTOSAVE_INTERVAL_MS },
+  });
 }
 
 /** Opens a repository that persists in IndexedDB and localStorage. */

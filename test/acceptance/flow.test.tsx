@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildBest, buildSessionUpdate } from '../builders';
 import { createFakeRepository } from '../createFakeRepository';
 import { press } from '../drivers/common';
-import { passCards, waitForCountdown } from '../drivers/flow';
+import { finishFlow, passCards, waitForCountdown } from '../drivers/flow';
 import { readRecords } from '../readRecords';
 import { renderApp } from '../renderApp';
 
@@ -25,13 +25,13 @@ it('acceptance 6: shows "New best" for the first 100-card flow and not for a slo
   await renderApp();
   await startFullFlow();
 
-  await passCards(100, 120);
+  await finishFlow(100, 120);
   expect(screen.getByText('0:12.000')).toBeOnTheScreen();
   expect(screen.getByText('New best')).toBeOnTheScreen();
 
   await press('Run again');
   await waitForCountdown();
-  await passCards(100, 130);
+  await finishFlow(100, 130);
   expect(screen.getByText('1.000 s slower than your best')).toBeOnTheScreen();
   expect(screen.queryByText('New best')).not.toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ it('records an attempt for each card in "say" mode', async () => {
   await startTwoCardFlow('Say');
 
   await passCards(1, 400, 'Knew it');
-  await passCards(1, 400, 'Missed');
+  await finishFlow(1, 400, 'Missed');
 
   expect(await readRecords(repository, 'attempts')).toMatchObject([
     { mode: 'flow', correct: true },
@@ -66,7 +66,7 @@ it('records only the time in "reveal" mode', async () => {
   const { repository } = await renderApp();
   await startTwoCardFlow('Reveal');
 
-  await passCards(2, 400);
+  await finishFlow(2, 400);
 
   expect(await readRecords(repository, 'attempts')).toEqual([]);
   expect(await readRecords(repository, 'sessions')).toMatchObject([
@@ -78,7 +78,7 @@ it('sets no best with fewer than 10 cards', async () => {
   const { repository } = await renderApp();
   await startTwoCardFlow('Reveal');
 
-  await passCards(2, 400);
+  await finishFlow(2, 400);
 
   expect(await repository.listFlowBests()).toEqual([]);
 });
@@ -96,7 +96,7 @@ it('asks before leaving a "reveal" run with passed cards', async () => {
 it('starts a Trainer run on the listed cards from the result', async () => {
   await renderApp();
   await startTwoCardFlow('Reveal');
-  await passCards(2, 400);
+  await finishFlow(2, 400);
 
   await press('Drill these cards');
 

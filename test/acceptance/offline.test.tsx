@@ -20,7 +20,6 @@ function touchFirstCard() {
 }
 
 afterEach(() => {
-  screen.unmount();
   onlineManager.setOnline(true);
 });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { COUNTDOWN_MS } from '../../src/domain/flow/flowRun';
+import { COUNTDOWN_MS, FINISH_DELAY_MS } from '../../src/domain/flow/flowRun';
 import { advanceTime, advanceToNextFrame, touchDown } from './common';
 
 export async function waitForCountdown() {
@@ -19,4 +19,10 @@ export async function passCards(
     touchDown(button);
     await advanceToNextFrame();
   }
+}
+
+/** Passes the remaining `cardCount` cards and waits for the result. */
+export async function finishFlow(cardCount: number, intervalMs: number, buttonName?: string) {
+  await passCards(cardCount, intervalMs, buttonName);
+  await advanceTime(FINISH_DELAY_MS);
 }

@@ -12,7 +12,7 @@ function createRun(cardIds: number[], invertsCards = false) {
 
 /** Applies `events` to a run of two cards whose first card appeared at 3000 ms. */
 function applyEvents(...events: FlowEvent[]) {
-  const startEvents: FlowEvent[] = [{ type: 'countdownEnded' }, { type: 'cardShown', atMs: 3000 }];
+  const startEvents: FlowEvent[] = [{ type: 'advanced' }, { type: 'cardShown', atMs: 3000 }];
   return [...startEvents, ...events].reduce(reduceFlowRun, createRun([1, 2]));
 }
 

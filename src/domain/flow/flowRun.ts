@@ -5,6 +5,8 @@ import { getReactionMs } from '../sessions/promptTiming';
 import type { FlowConfig } from './flowSetup';
 
 export const COUNTDOWN_MS = 3000;
+/** Absorbs the taps that overshoot the last card and would otherwise land on the result. */
+export const FINISH_DELAY_MS = 700;
 
 export interface FlowCard {
   readonly cardId: number;
@@ -18,18 +20,20 @@ export interface FlowAnswer extends FlowCard, Answer {
 }
 
 export interface FlowRun {
-  readonly phase: 'countdown' | 'running' | 'complete';
+  readonly phase: 'countdown' | 'running' | 'finishing' | 'complete';
   readonly cards: readonly FlowCard[];
   readonly cardIndex: number;
   /** The session time at which the first card was drawn. */
   readonly startedAtMs: number | null;
   /** `null` until the current card is drawn. */
   readonly shownAtMs: number | null;
+  /** When the countdown or the finish delay ends. `null` in the other phases. */
+  readonly advanceAtMs: number | null;
   readonly answers: readonly FlowAnswer[];
 }
 
 export type FlowEvent =
-  | { type: 'countdownEnded' }
+  | { type: 'advanced' }
   | { type: 'cardShown'; atMs: number }
   | { type: 'cardPassed'; correct: boolean; atMs: number };
 
@@ -44,14 +48,19 @@ export function createFlowRun(config: FlowConfig, random: RandomSource): FlowRun
     cardIndex: 0,
     startedAtMs: null,
     shownAtMs: null,
+    advanceAtMs: COUNTDOWN_MS,
     answers: [],
   };
 }
 
 export function reduceFlowRun(run: FlowRun, event: FlowEvent): FlowRun {
   switch (event.type) {
-    case 'countdownEnded':
-      return { ...run, phase: 'running' };
+    case 'advanced':
+      return {
+        ...run,
+        phase: run.phase === 'countdown' ? 'running' : 'complete',
+        advanceAtMs: null,
+      };
     case 'cardShown':
       return { ...run, shownAtMs: event.atMs, startedAtMs: run.startedAtMs ?? event.atMs };
     case 'cardPassed':
@@ -74,6 +83,6 @@ function passCard(run: FlowRun, correct: boolean, atMs: number): FlowRun {
   const answeredRun = { ...run, shownAtMs: null, answers: [...run.answers, answer] };
   const isLastCard = run.cardIndex === run.cards.length - 1;
   return isLastCard
-    ? { ...answeredRun, phase: 'complete' }
+    ? { ...answeredRun, phase: 'finishing', advanceAtMs: atMs + FINISH_DELAY_MS }
     : { ...answeredRun, cardIndex: run.cardIndex + 1 };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SessionLayout } from '../../components/session/SessionLayout';
 import { getItemAt } from '../../domain/collections/getItemAt';
 import { getLeadMs } from '../../domain/flow/flowResult';
-import { COUNTDOWN_MS, createFlowRun, reduceFlowRun } from '../../domain/flow/flowRun';
+import { createFlowRun, reduceFlowRun } from '../../domain/flow/flowRun';
 import { getFlowPlan, getFlowProgress } from '../../domain/flow/flowSession';
 import { useAnswerHaptics } from '../../hooks/session/useAnswerHaptics';
 import { usePromptShown } from '../../hooks/session/usePromptShown';
@@ -14,7 +14,7 @@ import { useRandom } from '../../hooks/useRandom';
 import type { ScreenProps } from '../../navigation/types';
 import { FlowClock } from './components/FlowClock';
 import { RevealControls, SayControls } from './components/FlowControls';
-import { FlowCountdown } from './components/FlowCountdown';
+import { FlowOverlay } from './components/FlowOverlay';
 import { FlowStack } from './components/FlowStack';
 import { PreviousCard } from './components/PreviousCard';
 
@@ -31,9 +31,7 @@ export function FlowRunScreen({ navigation, route }: ScreenProps<'FlowRun'>): Re
   });
   const { getElapsedMs, previousBest } = session;
 
-  useSessionTimeout(session, run.phase === 'countdown' ? COUNTDOWN_MS : null, () =>
-    dispatch({ type: 'countdownEnded' }),
-  );
+  useSessionTimeout(session, run.advanceAtMs, () => dispatch({ type: 'advanced' }));
   usePromptShown(session, run.phase === 'running' ? run.cardIndex : null, atMs =>
     dispatch({ type: 'cardShown', atMs }),
   );
@@ -50,7 +48,7 @@ export function FlowRunScreen({ navigation, route }: ScreenProps<'FlowRun'>): Re
     <SessionLayout session={session} questionIndex={run.cardIndex} questionCount={run.cards.length}>
       <View className="flex-1">
         {/* Mounted beneath the countdown, so that the first card is laid out before it appears. */}
-        <View aria-hidden={run.phase === 'countdown'} className="flex-1">
+        <View aria-hidden={run.phase !== 'running'} className="flex-1">
           <Controls cardId={getItemAt(run.cards, run.cardIndex).cardId} onPass={passCard}>
             <FlowClock
               clock={session}
@@ -61,7 +59,7 @@ export function FlowRunScreen({ navigation, route }: ScreenProps<'FlowRun'>): Re
             <PreviousCard cardId={run.answers.at(-1)?.cardId} />
           </Controls>
         </View>
-        {run.phase === 'countdown' && <FlowCountdown clock={session} />}
+        {run.phase !== 'running' && <FlowOverlay run={run} clock={session} />}
       </View>
     </SessionLayout>
   );
