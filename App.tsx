@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -13,7 +13,7 @@ import { LanguageProvider } from './src/i18n/LanguageProvider';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { ErrorScreen, getStartupErrorKind } from './src/screens/error/ErrorScreen';
 import type { Services } from './src/services/Services';
-import { RepositoryContext, ServicesContext } from './src/services/ServicesContext';
+import { RepositoryContext, ServicesContext, useServices } from './src/services/ServicesContext';
 import { AppearanceProvider } from './src/theme/AppearanceProvider';
 
 function RenderErrorFallback({ error, resetErrorBoundary }: FallbackProps): ReactNode {
@@ -21,9 +21,16 @@ function RenderErrorFallback({ error, resetErrorBoundary }: FallbackProps): Reac
 }
 
 function StartedApp(): ReactNode {
+  const { setSystemAppearance } = useServices();
+  const appearance = useSetting('appearance');
+
+  useEffect(() => {
+    setSystemAppearance(appearance);
+  }, [appearance, setSystemAppearance]);
+
   return (
     <LanguageProvider language={useSetting('language')}>
-      <AppearanceProvider appearance={useSetting('appearance')}>
+      <AppearanceProvider appearance={appearance}>
         <ToastHost>
           <SessionSaverProvider>
             <ErrorBoundary FallbackComponent={RenderErrorFallback}>

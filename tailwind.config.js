@@ -11,7 +11,6 @@ module.exports = {
   darkMode: 'class',
   theme: {
     colors: { transparent: 'transparent', ...mapKeys(roleColors, (_, role) => kebabCase(role)) },
-    fontFamily: mapKeys(FONT_FAMILIES, (_, name) => kebabCase(name)),
     fontSize: {
       'metric-large': ['52px', '62px'],
       metric: ['28px', '34px'],
@@ -23,6 +22,8 @@ module.exports = {
       caption: ['12px', '16px'],
     },
     extend: {
+      // NativeWind's preset extends `sans` on phones, which would override a top-level value.
+      fontFamily: mapKeys(FONT_FAMILIES, (_, name) => kebabCase(name)),
       borderRadius: { input: '8px', button: '12px', panel: '16px', sheet: '24px' },
       maxWidth: { content: '640px' },
       spacing: { gutter: '20px' },

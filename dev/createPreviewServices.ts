@@ -41,6 +41,7 @@ export async function createPreviewServices(parameters: URLSearchParams): Promis
     haptics: { playCorrect: noop, playMiss: noop },
     files: browserFiles,
     setKeepAwake: noop,
+    setSystemAppearance: noop,
     hideSplash: noop,
   };
 }

@@ -74,12 +74,15 @@ function findDecidedCard({ page, t }: AppDriver) {
   }, cards);
 }
 
+interface MatchHooks {
+  onState?: (stateName: string) => Promise<void>;
+  touchPoint?: (point: { x: number; y: number }) => Promise<void>;
+}
+
 /** Plays a practice match to its review. It ignores empty reads, so it also commits fouls. */
-export async function playPracticeMatch(
-  app: AppDriver,
-  onState?: (stateName: string) => Promise<void>,
-) {
+export async function playPracticeMatch(app: AppDriver, hooks: MatchHooks = {}) {
   const { page, t } = app;
+  const { onState, touchPoint = ({ x, y }) => page.mouse.click(x, y) } = hooks;
   while (!(await app.find(t('practice.rematch')).isVisible())) {
     if (await app.find(t('board.read')).isVisible()) {
       await onState?.('received');
@@ -91,7 +94,7 @@ export async function playPracticeMatch(
     }
     const center = await findDecidedCard(app);
     if (center) {
-      await page.mouse.click(center.x, center.y);
+      await touchPoint(center);
       await onState?.('touched');
       await page.waitForTimeout(RESOLUTION_TIMEOUT_MS);
     }

@@ -34,6 +34,7 @@ export async function renderApp(options: Options = {}) {
     haptics: { playCorrect: jest.fn(), playMiss: jest.fn() },
     files: createFakeFiles(),
     setKeepAwake: jest.fn(),
+    setSystemAppearance: jest.fn(),
     hideSplash: jest.fn(),
   } satisfies Services;
 

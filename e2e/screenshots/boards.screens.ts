@@ -86,7 +86,9 @@ test('Practice Match', async ({ app, captureScreen }) => {
   await app.rotateViewport();
   await captureScreen('landscape-practice-memorise');
   await app.press(t('common.start'));
-  await playPracticeMatch(app, stateName => captureScreen(`landscape-practice-${stateName}`));
+  await playPracticeMatch(app, {
+    onState: stateName => captureScreen(`landscape-practice-${stateName}`),
+  });
   await app.rotateViewport();
   await captureScreen('practice-review');
 });

@@ -43,18 +43,22 @@ interface Props extends TextProps {
   variant?: TextVariant;
   color?: TextColor;
   isTabular?: boolean;
+  /** Announces changes of the text on Android. `Text` ignores `aria-live`. */
+  isLive?: boolean;
 }
 
 export function ThemedText({
   variant = 'paragraph',
   color = 'foreground',
   isTabular = false,
+  isLive = false,
   className,
   style,
   ...textProps
 }: Props): ReactNode {
   return (
     <Text
+      accessibilityLiveRegion={isLive ? 'polite' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
       style={[NO_FONT_PADDING, isTabular && TABULAR_FIGURES, style]}

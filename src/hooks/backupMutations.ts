@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import { exportBackup, getBackupFileName } from '../domain/backup/exportBackup';
 import type { ReadableFile } from '../domain/backup/readBackup';
@@ -19,19 +19,20 @@ export function useExportBackup(onProgress: ProgressHandler): WriteMutation<void
     await saveQueuedUpdates();
     const file = await files.createTemporaryFile(getBackupFileName(clock.getDate()));
     await exportBackup(repository, file.appendText, onProgress);
+    onProgress(1);
     await file.openShareSheet();
   });
 }
 
 /** Resolves to `null` if the player cancels the picker. */
-export function usePickFile(): WriteMutation<void, ReadableFile | null> {
+export function usePickFile(): UseMutationResult<ReadableFile | null, Error, void> {
   const { files } = useServices();
   return useMutation({ mutationFn: () => files.pickFile() });
 }
 
 export function usePreviewRestore(
   onProgress: ProgressHandler,
-): WriteMutation<ReadableFile, RestorePreview> {
+): UseMutationResult<RestorePreview, Error, ReadableFile> {
   const repository = useRepository();
   return useMutation({ mutationFn: file => previewRestore(repository, file, onProgress) });
 }

@@ -2,12 +2,12 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import { useSaveFailureToast } from './useToast';
 
-export type WriteMutation<Input, Output = void> = UseMutationResult<Output, Error, Input>;
+export type WriteMutation<Input> = UseMutationResult<void, Error, Input>;
 
 /** Runs a repository write, then refreshes every mounted query. A failure shows the toast. */
-export function useWriteMutation<Input = void, Output = void>(
-  write: (input: Input) => Promise<Output>,
-): WriteMutation<Input, Output> {
+export function useWriteMutation<Input = void>(
+  write: (input: Input) => Promise<void>,
+): WriteMutation<Input> {
   const queryClient = useQueryClient();
   const showSaveFailure = useSaveFailureToast();
   return useMutation({

@@ -42,13 +42,14 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const DEFAULT_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
   orientation: 'portrait_up',
+  // From iOS 26 a swipe anywhere goes back, which would capture flicks and touches on the chart.
+  fullScreenGestureEnabled: false,
 };
 
 /** Short enough to end before any mode shows its first prompt. */
 const RUN_OPTIONS: NativeStackNavigationOptions = {
   animation: 'fade',
   animationDuration: 200,
-  fullScreenGestureEnabled: false,
 };
 
 /** The back swipe would compete with cards at the left edge. */

@@ -1,5 +1,6 @@
 import type { ReadableFile } from '../domain/backup/readBackup';
 import type { RandomSource } from '../domain/random/random';
+import type { Settings } from '../domain/settings/Settings';
 import type { Repository } from '../store/Repository';
 
 export interface Clock {
@@ -35,5 +36,7 @@ export interface Services {
   readonly haptics: Haptics;
   readonly files: Files;
   readonly setKeepAwake: (isEnabled: boolean) => void;
+  /** Applies the setting to what the system draws: the navigation bar, menus and share sheet. */
+  readonly setSystemAppearance: (appearance: Settings['appearance']) => void;
   readonly hideSplash: () => void;
 }

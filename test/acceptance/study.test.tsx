@@ -68,19 +68,45 @@ it('shows the mnemonic of a skipped card', async () => {
   expect(screen.getByText('血はから紅')).toBeOnTheScreen();
 });
 
-it("judges a flick at the touch's timestamp", async () => {
-  await renderApp();
-  await startTorifudaRun(87, 'Kana pad');
-  const key = screen.getByRole('button', { name: 'ま' });
-  await advanceTime(700);
+describe('the kana pad', () => {
+  // Keys measure 100 × 50, and the pad's origin is the page's.
+  const TA_TOUCH = { identifier: 1, pageX: 50, pageY: 75, locationX: 50, locationY: 25 };
+  const HA_TOUCH = { identifier: 2, pageX: 250, pageY: 75 };
 
-  fireEvent(key, 'responderGrant', { nativeEvent: { pageX: 50, pageY: 600 } });
-  fireEvent(key, 'responderRelease', {
-    nativeEvent: { pageX: 50, pageY: 560 },
-    timeStamp: performance.now() - 50,
+  /** React Native sends the events of every finger to the first key touched, here た. */
+  function sendTouch(eventName: string, touch: object, timeStamp = performance.now()) {
+    fireEvent(screen.getByLabelText('た'), eventName, {
+      nativeEvent: { ...touch, changedTouches: [touch] },
+      timeStamp,
+    });
+  }
+
+  async function holdFirstKey(cardId: number) {
+    await renderApp();
+    await startTorifudaRun(cardId, 'Kana pad');
+    fireEvent(screen.getByLabelText('Kana pad'), 'layout', {
+      nativeEvent: { layout: { width: 300, height: 200 } },
+    });
+    await advanceTime(700);
+    sendTouch('responderGrant', TA_TOUCH);
+    sendTouch('responderStart', TA_TOUCH);
+  }
+
+  it('shows the four flick directions while a key is held', async () => {
+    await holdFirstKey(17);
+
+    expect(screen.getByLabelText('た')).toHaveTextContent(/ちつてと$/);
   });
 
-  expect(screen.getByText('0.650')).toBeOnTheScreen();
+  it("judges two overlapping flicks at the last touch's timestamp", async () => {
+    await holdFirstKey(17);
+
+    sendTouch('responderStart', HA_TOUCH);
+    sendTouch('responderEnd', { ...TA_TOUCH, pageX: 10 });
+    sendTouch('responderEnd', HA_TOUCH, performance.now() - 50);
+
+    expect(screen.getByText('0.650')).toBeOnTheScreen();
+  });
 });
 
 describe('Daily Review', () => {

@@ -55,6 +55,7 @@ function SizedBoard({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={{ width: geometry.width, height: geometry.height }}>
+        <View className="absolute inset-x-0 top-1/2 h-px bg-muted-foreground opacity-25" />
         {/* A fixed order keeps a moved card's view attached while it holds the touch. */}
         {sortBy(cards, card => card.cardId).map(card => (
           <BoardCardView

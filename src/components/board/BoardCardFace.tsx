@@ -19,10 +19,20 @@ const MARK_CLASSES: Record<CardMark, string> = {
   overflow: '-inset-0.5 border-2 border-dashed border-foreground',
 };
 
-function KimarijiOverlay({ card, cardWidth }: { card: Card; cardWidth: number }): ReactNode {
-  const fontSize = cardWidth * 0.3;
+/** Covers the end of the columns, because players recognise a card by their start. */
+function KimarijiOverlay({
+  card,
+  width,
+  isInverted,
+}: Pick<Props, 'card' | 'width' | 'isInverted'>): ReactNode {
+  const fontSize = width * 0.3;
   return (
-    <View className="absolute inset-x-0 bottom-0 rounded-b-sm bg-primary py-px">
+    <View
+      className={clsx(
+        'absolute inset-x-0 rounded-sm bg-primary py-px',
+        isInverted ? 'top-0' : 'bottom-0',
+      )}
+    >
       <ThemedText
         variant="label"
         color="primaryForeground"
@@ -30,7 +40,7 @@ function KimarijiOverlay({ card, cardWidth }: { card: Card; cardWidth: number })
         className="text-center"
         style={{ fontSize, lineHeight: fontSize * 1.2 }}
       >
-        {card.kimarijiReading}
+        {card.kimariji}
       </ThemedText>
     </View>
   );
@@ -57,7 +67,7 @@ export function BoardCardFace({
       <View style={isInverted && INVERTED_STYLE}>
         <Torifuda card={card} width={width} />
       </View>
-      {showsKimariji && <KimarijiOverlay card={card} cardWidth={width} />}
+      {showsKimariji && <KimarijiOverlay card={card} width={width} isInverted={isInverted} />}
       {mark && <View className={clsx('absolute rounded', MARK_CLASSES[mark])} />}
       {mark === 'wrong' && (
         <View className="absolute -left-1 -top-1 rounded-full bg-destructive p-0.5">

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { VerticalText } from '../cards/VerticalText';
@@ -25,13 +25,18 @@ export function ReadingText({
   const { t } = useTranslation();
   const [size, handleLayout] = useMeasuredSize();
   const lineHeight = Math.min(MAX_LINE_HEIGHT, (size?.height ?? Infinity) / reservedLength);
+
+  useEffect(() => {
+    if (text !== '') AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
   return (
     <View className="my-1 flex-1 self-stretch" onLayout={handleLayout}>
       {text !== '' && (
         <View
           accessible
           role="img"
-          aria-live="assertive"
+
           aria-label={t('board.reading', { text })}
           className="absolute inset-0 flex-row items-start justify-center gap-1"
         >

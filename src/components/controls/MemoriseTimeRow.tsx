@@ -35,7 +35,7 @@ export function MemoriseTimeRow(): ReactNode {
         disabled={memoriseSec === MIN_MEMORISE_SEC}
         onPress={() => addSeconds(-STEP_SEC)}
       />
-      <ThemedText isTabular aria-live="polite" variant="rowTitle" className="min-w-12 text-center">
+      <ThemedText isTabular isLive variant="rowTitle" className="min-w-12 text-center">
         {t('units.seconds', { seconds: memoriseSec })}
       </ThemedText>
       <IconButton

@@ -1,4 +1,7 @@
-import type { ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
+
+/** iOS uses `onAccessibilityTap`, and would list "activate" as an untranslated custom action. */
+const DEFAULT_ACTIONS = Platform.OS === 'android' ? [{ name: 'activate' }] : [];
 
 export interface CustomAction {
   readonly label: string;
@@ -9,10 +12,11 @@ export interface CustomAction {
 export function getActionProps(
   onActivate: () => void,
   customActions: readonly CustomAction[],
-): Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+): ViewProps {
   return {
+    onAccessibilityTap: onActivate,
     accessibilityActions: [
-      { name: 'activate' },
+      ...DEFAULT_ACTIONS,
       ...customActions.map(({ label }) => ({ name: label, label })),
     ],
     onAccessibilityAction({ nativeEvent: { actionName } }) {

@@ -36,7 +36,7 @@ export function EmptyState({ title, message, action, isError = false }: Props): 
           )}
         </View>
       </View>
-      <ThemedText role="heading" variant="screenTitle" className="max-w-80 text-center">
+      <ThemedText role="heading" variant="screenTitle" className="max-w-[270px] text-center">
         {title}
       </ThemedText>
       {message !== undefined && (

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -5,13 +6,14 @@ import { ThemedText } from '../ThemedText';
 
 interface Props {
   label: string;
+  className?: string;
   /** The figure. */
   children: ReactNode;
 }
 
-export function Metric({ label, children }: Props): ReactNode {
+export function Metric({ label, className, children }: Props): ReactNode {
   return (
-    <View accessible className="grow gap-0.5">
+    <View accessible className={clsx('gap-0.5', className)}>
       <ThemedText variant="footnote" color="mutedForeground">
         {label}
       </ThemedText>

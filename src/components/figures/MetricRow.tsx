@@ -12,7 +12,7 @@ export function MetricRow({ metrics }: { metrics: readonly MetricItem[] }): Reac
   return (
     <View className="mt-4 flex-row flex-wrap gap-3 border-y border-divider py-3.5">
       {metrics.map(metric => (
-        <Metric key={metric.label} label={metric.label}>
+        <Metric className="grow" key={metric.label} label={metric.label}>
           {'value' in metric ? (
             <Quantity variant="screenTitle" value={metric.value} />
           ) : (

@@ -4,13 +4,7 @@ import { ThemedText } from '../ThemedText';
 
 export function FieldError({ message }: { message: string }): ReactNode {
   return (
-    <ThemedText
-      role="alert"
-      aria-live="polite"
-      variant="footnote"
-      color="destructive"
-      className="mt-1.5"
-    >
+    <ThemedText role="alert" isLive variant="footnote" color="destructive" className="mt-1.5">
       {message}
     </ThemedText>
   );

@@ -1,6 +1,13 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,6 +31,7 @@ interface Props {
 export function BottomSheet({ title, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({
     flexShrink: 1,
@@ -40,7 +48,7 @@ export function BottomSheet({ title, onClose, children }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={[width > height ? 'landscape' : 'portrait']}
       onRequestClose={onClose}
     >
       <ColorScope>

@@ -26,6 +26,7 @@ function applyEvents(events: BoardEvent[], overrides: Partial<BoardRun> = {}) {
     readIndex: 0,
     shownAtMs: 1000,
     advanceAtMs: null,
+    lastAnswerAtMs: 0,
     answers: [],
     ...overrides,
   };

@@ -1,5 +1,5 @@
 import { getItemAt } from '../collections/getItemAt';
-import { getReactionMs } from '../sessions/promptTiming';
+import { getReactionMs, isDoubleTap } from '../sessions/promptTiming';
 import type { AreaAnswer } from './areaTotals';
 import { type BoardPosition, findBoardCard, moveCard, removeCard } from './board';
 import type { BoardConfig } from './boardSetup';
@@ -12,7 +12,6 @@ export const HIT_FEEDBACK_MS = 700;
 export interface BoardAnswer extends AreaAnswer {
   /** `null` for "No card". */
   readonly touchedCardId: number | null;
-  readonly answeredAtMs: number;
 }
 
 /** A Simulator or Blind run. Every `…AtMs` value is in session time. */
@@ -26,6 +25,7 @@ export interface BoardRun extends Deal {
   readonly shownAtMs: number | null;
   /** When the run advances without input, or `null` if it waits for the player. */
   readonly advanceAtMs: number | null;
+  readonly lastAnswerAtMs: number;
   readonly answers: readonly BoardAnswer[];
 }
 
@@ -85,6 +85,7 @@ function advanceRun(run: BoardRun, atMs: number): BoardRun {
         ? waitingRun
         : { ...run, phase: 'reading', advanceAtMs: null };
     case 'feedback':
+      if (isDoubleTap(run.lastAnswerAtMs, atMs)) return run;
       if (isLastRead(run)) return { ...run, phase: 'complete', advanceAtMs: null };
       return { ...waitingRun, board: getBoardAfterRead(run), readIndex: run.readIndex + 1 };
     case 'reading':
@@ -107,11 +108,11 @@ function recordAnswer(run: BoardRun, touchedCardId: number | null, atMs: number)
     wrongSubmits: 0,
     area: readCard ?? null,
     touchedCardId,
-    answeredAtMs: atMs,
   };
   return {
     ...run,
     phase: 'feedback',
+    lastAnswerAtMs: atMs,
     shownAtMs: null,
     advanceAtMs: correct ? atMs + HIT_FEEDBACK_MS : null,
     answers: [...run.answers, answer],

@@ -6,7 +6,6 @@ export function getBoardPlan({ mode, readingOrder }: BoardRun): SessionPlan {
   return { mode, filterDesc: serializeCardFilter({}), cardCount: readingOrder.length };
 }
 
-export function getBoardProgress({ phase, answers }: BoardRun): SessionProgress {
-  const totalMs = answers.at(-1)?.answeredAtMs ?? 0;
-  return { answers, completion: phase === 'complete' ? { totalMs } : null };
+export function getBoardProgress({ phase, answers, lastAnswerAtMs }: BoardRun): SessionProgress {
+  return { answers, completion: phase === 'complete' ? { totalMs: lastAnswerAtMs } : null };
 }

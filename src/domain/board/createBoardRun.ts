@@ -43,6 +43,7 @@ export function createBoardRun(
     readIndex: 0,
     shownAtMs: null,
     advanceAtMs: isBlind ? atMs + config.memoriseMs : null,
+    lastAnswerAtMs: 0,
     answers: [],
   };
 }

@@ -1,7 +1,7 @@
 import { serializeCardFilter } from '../cards/cardFilter';
 import { getItemAt } from '../collections/getItemAt';
 import type { Answer } from '../sessions/Attempt';
-import { getReactionMs, START_DELAY_MS } from '../sessions/promptTiming';
+import { getReactionMs, isDoubleTap, START_DELAY_MS } from '../sessions/promptTiming';
 import type { SessionPlan, SessionProgress } from '../sessions/sessionUpdate';
 import type { ChangeQuestion } from './createChangeQuestions';
 
@@ -23,7 +23,7 @@ export interface ChangeRun {
 type ChangeEvent =
   | { type: 'promptShown'; atMs: number }
   | { type: 'answered'; kimariji: string; atMs: number }
-  | { type: 'advanced' };
+  | { type: 'advanced'; atMs: number };
 
 export function createChangeRun(questions: readonly ChangeQuestion[]): ChangeRun {
   return {
@@ -60,6 +60,7 @@ export function reduceChangeRun(run: ChangeRun, event: ChangeEvent): ChangeRun {
     case 'answered':
       return recordAnswer(run, event.kimariji, event.atMs);
     case 'advanced':
+      if (isDoubleTap(run.lastAnswerAtMs, event.atMs)) return run;
       return run.answers.length === run.questions.length
         ? { ...run, phase: 'complete', advanceAtMs: null }
         : { ...run, phase: 'asking', advanceAtMs: null, questionIndex: run.answers.length };

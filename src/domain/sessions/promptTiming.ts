@@ -9,3 +9,10 @@ export function getReactionMs(shownAtMs: number | null, inputAtMs: number): numb
   if (shownAtMs === null || inputAtMs < shownAtMs) return null;
   return Math.round(inputAtMs - shownAtMs);
 }
+
+const DOUBLE_TAP_MS = 250;
+
+/** "Next" appears where the player has just answered, so a double tap would dismiss the feedback. */
+export function isDoubleTap(answeredAtMs: number, inputAtMs: number): boolean {
+  return inputAtMs < answeredAtMs + DOUBLE_TAP_MS;
+}

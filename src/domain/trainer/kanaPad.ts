@@ -8,10 +8,13 @@ export type KanaKey = { readonly center: string } & Partial<Record<FlickDirectio
 
 export type PadKey = KanaKey | 'voicing' | 'backspace';
 
+export const PAD_COLUMN_COUNT = 3;
+export const PAD_ROW_COUNT = 4;
+
 const MIN_FLICK_DISTANCE = 16;
 const VOICING_MARKS = ['', '\u3099', '\u309a'];
 
-/** The standard Japanese 12-key layout, in rows of three. */
+/** The standard Japanese 12-key layout, row by row. */
 export const PAD_KEYS: readonly PadKey[] = [
   { center: 'あ', left: 'い', up: 'う', right: 'え', down: 'お' },
   { center: 'か', left: 'き', up: 'く', right: 'け', down: 'こ' },
@@ -43,4 +46,9 @@ export function cycleVoicing(text: string): string {
     form => form.length === 1,
   );
   return text.slice(0, -1) + getItemAt(forms, (forms.indexOf(lastKana) + 1) % forms.length);
+}
+
+export function applyPadKey(text: string, padKey: PadKey, direction: FlickDirection): string {
+  if (padKey === 'backspace') return text.slice(0, -1);
+  return padKey === 'voicing' ? cycleVoicing(text) : text + (padKey[direction] ?? '');
 }

@@ -3,7 +3,7 @@ import { getCard } from '../cards/deck';
 import { isCorrectAnswer } from '../cards/isCorrectAnswer';
 import { getItemAt } from '../collections/getItemAt';
 import type { Answer } from '../sessions/Attempt';
-import { getReactionMs, START_DELAY_MS } from '../sessions/promptTiming';
+import { getReactionMs, isDoubleTap, START_DELAY_MS } from '../sessions/promptTiming';
 
 export const FLASH_DURATION_MS = 250;
 
@@ -105,8 +105,7 @@ function recordAnswer(run: TrainerRun, reactionMs: number | null, atMs: number):
 
 function advanceRun(run: TrainerRun, atMs: number): TrainerRun {
   if (run.phase === 'asking' || run.phase === 'complete') return run;
-  // "Next" replaces "Skip" on the screen, so a double tap would dismiss the revealed answer.
-  if (run.phase === 'revealing' && atMs < run.lastAnswerAtMs + FLASH_DURATION_MS) return run;
+  if (run.phase === 'revealing' && isDoubleTap(run.lastAnswerAtMs, atMs)) return run;
   if (run.answers.length === run.questionCardIds.length) return { ...run, phase: 'complete' };
   return resetInput({ ...run, phase: 'asking', questionIndex: run.answers.length });
 }

@@ -38,7 +38,7 @@ export function ChangeRunScreen({ navigation, route }: ScreenProps<'ChangeRun'>)
     progress: getChangeProgress(run),
     onFinish: () => navigation.replace('ChangeResult', { setup, answers }),
   });
-  useSessionTimeout(session, run.advanceAtMs, () => dispatch({ type: 'advanced' }));
+  useSessionTimeout(session, run.advanceAtMs, atMs => dispatch({ type: 'advanced', atMs }));
   usePromptShown(session, phase === 'asking' ? questionIndex : null, atMs =>
     dispatch({ type: 'promptShown', atMs }),
   );
@@ -55,7 +55,10 @@ export function ChangeRunScreen({ navigation, route }: ScreenProps<'ChangeRun'>)
         }
       />
       {answer?.correct === false ? (
-        <ConflictExplanation question={question} onNext={() => dispatch({ type: 'advanced' })} />
+        <ConflictExplanation
+          question={question}
+          onNext={() => dispatch({ type: 'advanced', atMs: session.getElapsedMs() })}
+        />
       ) : (
         <>
           <View className="flex-1 px-20 py-4">

@@ -65,12 +65,7 @@ export function CardPickerScreen({ route }: ScreenProps<'CardPicker'>): ReactNod
       <View className="px-gutter">
         <SearchField query={query} onChange={setQuery} />
         <PickerFilters filter={filter} onChange={setFilter} />
-        <ThemedText
-          aria-live="polite"
-          variant="footnoteStrong"
-          color="mutedForeground"
-          className="pb-1 pt-2"
-        >
+        <ThemedText isLive variant="footnoteStrong" color="mutedForeground" className="pb-1 pt-2">
           {t('units.cardCount', { count: cards.length })}
         </ThemedText>
       </View>

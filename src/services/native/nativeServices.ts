@@ -2,6 +2,7 @@ import 'react-native-get-random-values';
 import './installTextDecoder';
 
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
 import { v7 as createUuid } from 'uuid';
@@ -23,5 +24,7 @@ export const nativeServices: Services = {
   },
   files: nativeFiles,
   setKeepAwake: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
+  setSystemAppearance: appearance =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   hideSplash: () => void BootSplash.hide({ fade: true }),
 };

@@ -18,7 +18,7 @@ export function TrainerPanel({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <FeedbackPressable
       onPress={onPress}
-      className="mt-5 min-h-[132px] overflow-hidden rounded-panel bg-primary py-4 pl-5 pr-[152px]"
+      className="mt-5 min-h-[132px] overflow-hidden rounded-panel bg-primary py-4 pl-5 pr-[164px]"
     >
       <View className="absolute -bottom-6 right-[58px] -rotate-[9deg]">
         <Torifuda card={getCard(REAR_CARD_ID)} width={84} />

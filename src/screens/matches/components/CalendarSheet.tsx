@@ -76,7 +76,7 @@ export function CalendarSheet({ selectedDate, onSelect, onClose }: Props): React
           label={t('matches.previousMonth')}
           onPress={() => addMonths(-1)}
         />
-        <ThemedText aria-live="polite" variant="rowTitle" className="flex-1 text-center">
+        <ThemedText isLive variant="rowTitle" className="flex-1 text-center">
           {formatDate(monthDate, 'monthYear')}
         </ThemedText>
         <IconButton

@@ -14,16 +14,16 @@ export function RecordSummary(): ReactNode {
   if (!totals) return null;
   return (
     <View className="mt-1 flex-row flex-wrap gap-3">
-      <Metric label={t('matches.record')}>
+      <Metric className="grow" label={t('matches.record')}>
         <Quantity variant="metric" value={t('matches.recordValue', getWinLossRecord(totals))} />
       </Metric>
-      <Metric label={t('matches.averageCardDiff')}>
+      <Metric className="grow" label={t('matches.averageCardDiff')}>
         <Quantity
           variant="metric"
           value={formatSignedNumber(totals.cardDiffSum / totals.matchCount, 1)}
         />
       </Metric>
-      <Metric label={t('matches.foulsPerMatch')}>
+      <Metric className="grow" label={t('matches.foulsPerMatch')}>
         <Quantity variant="metric" value={(totals.foulCount / totals.matchCount).toFixed(1)} />
       </Metric>
     </View>

@@ -24,6 +24,11 @@ export function DataSection(): ReactNode {
   const clearAllData = useClearAllData();
   const restoreFlow = useRestoreFlow();
 
+  function startExport(): void {
+    // Two exports at once would append to the same file.
+    if (!exportBackup.isPending) exportBackup.mutate();
+  }
+
   function confirmClear(): void {
     setIsConfirmingClear(false);
     clearAllData.mutate(undefined, { onSuccess: () => showToast(t('settings.cleared')) });
@@ -36,7 +41,7 @@ export function DataSection(): ReactNode {
         icon={Share}
         title={t('backup.export')}
         description={t('backup.exportDescription')}
-        onPress={() => exportBackup.mutate()}
+        onPress={startExport}
       />
       <MenuRow
         icon={Download}
@@ -51,7 +56,11 @@ export function DataSection(): ReactNode {
         onPress={() => setIsConfirmingClear(true)}
       />
       {exportBackup.isPending && (
-        <BottomSheet title={t('backup.steps.exporting')}>
+        // iOS does not report a share target that is cancelled, so a written export can be dismissed.
+        <BottomSheet
+          title={t('backup.steps.exporting')}
+          onClose={exportRatio === 1 ? exportBackup.reset : undefined}
+        >
           <BackupProgress ratio={exportRatio} />
         </BottomSheet>
       )}

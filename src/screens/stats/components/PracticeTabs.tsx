@@ -47,7 +47,7 @@ export function PracticeTabs({ tab, cardTotals }: Props): ReactNode {
   const statistics = getCardStatistics(cardTotals, mode);
   const header = (
     <View className="mt-2 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-      <Metric label={t('stats.attemptTotal')}>
+      <Metric className="grow" label={t('stats.attemptTotal')}>
         <Quantity
           variant="screenTitle"
           value={sumTotals(cardTotals).attemptCount.toLocaleString('en')}

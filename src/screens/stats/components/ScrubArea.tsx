@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
@@ -8,12 +8,21 @@ interface Props {
   onScrub: (x: number, y: number) => void;
 }
 
-/** Covers its parent and follows a finger. It has no children, so touch locations are its own. */
+/** Covers its parent and follows a finger. */
 export function ScrubArea({ onScrub }: Props): ReactNode {
   const [size, handleLayout] = useMeasuredSize();
+  const originRef = useRef({ x: 0, y: 0 });
 
-  function handleTouch({ nativeEvent }: GestureResponderEvent): void {
-    if (size) onScrub(nativeEvent.locationX / size.width, nativeEvent.locationY / size.height);
+  // On Android the location of a move is relative to the view under the finger, not to this one.
+  function handleMove({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const { x, y } = originRef.current;
+    if (size) onScrub((pageX - x) / size.width, (pageY - y) / size.height);
+  }
+
+  function handleGrant(event: GestureResponderEvent): void {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    originRef.current = { x: pageX - locationX, y: pageY - locationY };
+    handleMove(event);
   }
 
   return (
@@ -21,8 +30,8 @@ export function ScrubArea({ onScrub }: Props): ReactNode {
       className="absolute inset-0"
       onLayout={handleLayout}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={handleTouch}
-      onResponderMove={handleTouch}
+      onResponderGrant={handleGrant}
+      onResponderMove={handleMove}
     />
   );
 }

@@ -15,8 +15,8 @@ export function LessonCard({ card }: { card: Card }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <View className="mt-5 flex-row items-center gap-5">
-        <CardFace card={card} face="torifuda" width={156} />
+      <View className="mt-5 flex-row items-center gap-4">
+        <CardFace card={card} face="torifuda" width={132} />
         <View className="flex-1 gap-5">
           <Metric label={t('trainer.answer')}>
             <KimarijiHeading card={card} />

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { Platform, type TextInput, View } from 'react-native';
 
 import { ThemedTextInput } from '../../../components/controls/ThemedTextInput';
 import { type AnswerInputProps, getAnswerFieldClass } from './answerInput';
@@ -39,7 +39,8 @@ export function KeyboardAnswerInput({
         autoFocus
         autoCapitalize="none"
         autoComplete="off"
-        autoCorrect={false}
+        // On Android, false sets NO_SUGGESTIONS, to which an IME may respond by disabling kana.
+        autoCorrect={Platform.OS === 'android'}
         submitBehavior="submit"
         onChange={event => onChangeText(event.nativeEvent.text, event.timeStamp)}
         onSubmitEditing={event => onSubmitText(event.nativeEvent.text, event.timeStamp)}

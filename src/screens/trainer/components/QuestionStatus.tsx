@@ -64,12 +64,7 @@ export function QuestionStatus({ run, clock }: Props): ReactNode {
           {t('units.secondSymbol')}
         </ThemedText>
       </View>
-      <ThemedText
-        aria-live="polite"
-        variant="footnoteStrong"
-        color="destructive"
-        className="flex-1 text-right"
-      >
+      <ThemedText isLive variant="footnoteStrong" color="destructive" className="flex-1 text-right">
         {run.wrongSubmits > 0 && t('trainer.wrongCount', { count: run.wrongSubmits })}
       </ThemedText>
     </View>
