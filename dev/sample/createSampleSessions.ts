@@ -51,7 +51,6 @@ export function createSampleSessions(
         totalMs: 40_000,
         answers: times(ANSWERS_PER_SESSION, () => createAnswer(daysAgo, random)),
         recordedAnswerCount: 0,
-        bestCandidate: null,
       };
       return createSessionUpdate(snapshot, date, createId);
     }),

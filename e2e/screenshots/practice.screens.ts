@@ -34,6 +34,7 @@ test('Trainer run', async ({ app, page, captureScreen }) => {
   await app.press(t('common.close'));
   await captureScreen('trainer-run-leave');
   await app.pressInSheet(t('session.stay'));
+  await app.press(t('session.pause'));
   await captureScreen('trainer-run-paused');
   await app.press(t('session.resume'));
   await app.press(t('common.next'));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { createRepeatedDrillConfig } from '../domain/trainer/trainerSetup';
+import { createRepeatedDrillConfig } from '../domain/trainer/drillConfig';
 
 /** Returns a function that opens a Trainer run on the torifuda of `cardIds`. */
 export function useStartDrill(): (cardIds: readonly number[]) => void {

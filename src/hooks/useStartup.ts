@@ -3,10 +3,8 @@ import { useEffect } from 'react';
 
 import { CARDS } from '../domain/cards/deck';
 import { validateDeck } from '../domain/cards/validateDeck';
-import type { Services } from '../services/Services';
+import type { Repository } from '../services/Services';
 import { useServices } from '../services/ServicesContext';
-
-type Repository = Awaited<ReturnType<Services['openRepository']>>;
 
 /** Checks the cards and opens the repository. The splash stays until that succeeds or fails. */
 export function useStartup(): UseQueryResult<Repository> {
@@ -15,11 +13,9 @@ export function useStartup(): UseQueryResult<Repository> {
     queryKey: ['startup'],
     // A static query is not refetched by invalidation.
     staleTime: 'static',
-    async queryFn() {
+    queryFn() {
       validateDeck(CARDS);
-      const repository = await openRepository();
-      await repository.abandonOpenSessions();
-      return repository;
+      return openRepository();
     },
   });
 

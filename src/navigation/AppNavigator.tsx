@@ -22,9 +22,9 @@ import { LayoutListScreen } from '../screens/layouts/LayoutListScreen';
 import { MatchEditorScreen } from '../screens/matches/MatchEditorScreen';
 import { MatchListScreen } from '../screens/matches/MatchListScreen';
 import { CardPickerScreen } from '../screens/picker/CardPickerScreen';
+import { PracticeMatchReviewScreen } from '../screens/practiceMatch/PracticeMatchReviewScreen';
 import { PracticeMatchScreen } from '../screens/practiceMatch/PracticeMatchScreen';
-import { PracticeReviewScreen } from '../screens/practiceMatch/PracticeReviewScreen';
-import { PracticeSetupScreen } from '../screens/practiceMatch/PracticeSetupScreen';
+import { PracticeMatchSetupScreen } from '../screens/practiceMatch/PracticeMatchSetupScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
@@ -89,8 +89,8 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="DailyReview" component={DailyReviewScreen} />
         <Stack.Screen name="ChangeSetup" component={ChangeSetupScreen} />
         <Stack.Screen name="ChangeResult" component={ChangeResultScreen} />
-        <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
-        <Stack.Screen name="PracticeReview" component={PracticeReviewScreen} />
+        <Stack.Screen name="PracticeMatchSetup" component={PracticeMatchSetupScreen} />
+        <Stack.Screen name="PracticeMatchReview" component={PracticeMatchReviewScreen} />
         <Stack.Group screenOptions={RUN_OPTIONS}>
           <Stack.Screen name="TrainerRun" component={TrainerRunScreen} />
           <Stack.Screen name="FlowRun" component={FlowRunScreen} />

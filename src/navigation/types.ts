@@ -52,9 +52,9 @@ export type RootStackParamList = {
   ChangeSetup: undefined;
   ChangeRun: KimarijiChangeSetup;
   ChangeResult: { setup: KimarijiChangeSetup; answers: readonly Answer[] };
-  PracticeSetup: undefined;
+  PracticeMatchSetup: undefined;
   PracticeMatch: { setup: PracticeMatchSetup; homeSlots: HomeSlots };
-  PracticeReview: { setup: PracticeMatchSetup; homeSlots: HomeSlots; review: MatchReview };
+  PracticeMatchReview: { setup: PracticeMatchSetup; homeSlots: HomeSlots; review: MatchReview };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -3,6 +3,8 @@ import type { RandomSource } from '../domain/random/random';
 import type { Settings } from '../domain/settings/Settings';
 import type { Repository } from '../store/Repository';
 
+export type { Repository };
+
 export interface Clock {
   /** Returns milliseconds on the monotonic clock that also stamps touch and text events. */
   getTimestamp: () => number;

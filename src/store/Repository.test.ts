@@ -102,7 +102,7 @@ describe.each([
       ]);
     });
 
-    it('keeps practice modes apart', async () => {
+    it('stores separate totals for each practice mode', async () => {
       await saveAttempts(repository, [{ mode: 'flow' }, { mode: 'blind' }]);
 
       expect(await repository.listCardTotals()).toHaveLength(2);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildBest, buildSessionUpdate } from '../builders';
 import { createFakeRepository } from '../createFakeRepository';
 import { press } from '../drivers/common';
-import { finishFlow, passCards, waitForCountdown } from '../drivers/flow';
+import { advanceCards, finishFlow, waitForCountdown } from '../drivers/flow';
 import { readRecords } from '../readRecords';
 import { renderApp } from '../renderApp';
 
@@ -44,7 +44,7 @@ it("shows the lead over the best run's split", async () => {
   await renderApp({ repository });
   await startFullFlow();
 
-  await passCards(2, 400);
+  await advanceCards(2, 400);
 
   expect(screen.getByText('1.2 s ahead of your best')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ it('records an attempt for each card in "say" mode', async () => {
   const { repository } = await renderApp();
   await startTwoCardFlow('Say');
 
-  await passCards(1, 400, 'Knew it');
+  await advanceCards(1, 400, 'Knew it');
   await finishFlow(1, 400, 'Missed');
 
   expect(await readRecords(repository, 'attempts')).toMatchObject([
@@ -86,7 +86,7 @@ it('sets no best with fewer than 10 cards', async () => {
 it('asks before leaving a "reveal" run with passed cards', async () => {
   await renderApp();
   await startFullFlow();
-  await passCards(1, 400);
+  await advanceCards(1, 400);
 
   await press('Close');
 

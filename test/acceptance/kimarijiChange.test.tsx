@@ -22,7 +22,7 @@ it('accepts one kana once the only tomofuda has been read', async () => {
   touchDown(screen.getByLabelText('Decided at う'));
   await advanceTime(CORRECT_FEEDBACK_MS);
 
-  expect(screen.getByText('1 of 1 changes tracked')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 1 correct')).toBeOnTheScreen();
   expect(await readRecords(repository, 'attempts')).toMatchObject([
     { mode: 'kimarijiChange', correct: true },
   ]);

@@ -47,10 +47,10 @@ it('refuses a 26th own slot and offers an existing one', async () => {
 it('moves a card to the slot that is tapped next', async () => {
   await createLayout();
 
-  await press('Move わすら to another slot');
+  await press('Move たま to another slot');
   await press(/Lower right, slot 1:/, 'radio');
 
-  expect(screen.getByRole('radio', { name: /わすら/ })).toHaveAccessibleName(
+  expect(screen.getByRole('radio', { name: /たま/ })).toHaveAccessibleName(
     /Lower right, slot 1:/,
   );
 });
@@ -58,7 +58,7 @@ it('moves a card to the slot that is tapped next', async () => {
 it('lists a removed card as without a home position', async () => {
   await createLayout();
 
-  await press('Remove わすら');
+  await press('Remove たま');
 
   expect(screen.getByRole('button', { name: 'Without a home position' })).toHaveTextContent(
     /1 card$/,

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { SILENCE_MS } from '../../src/domain/practiceMatch/sending';
 import { dealBoard, waitForRead } from '../drivers/board';
 import { advanceTime, advanceToNextFrame, press, touchDown } from '../drivers/common';
-import { passCards, waitForCountdown } from '../drivers/flow';
+import { advanceCards, waitForCountdown } from '../drivers/flow';
 import { answerQuestions, startOneSyllableRun, waitForFirstPrompt } from '../drivers/trainer';
 import { readRecords } from '../readRecords';
 import { renderApp } from '../renderApp';
@@ -37,7 +37,7 @@ it('acceptance 12: records an answer in every mode while offline, without a requ
   await press('Say', 'radio');
   await press('Start');
   await waitForCountdown();
-  await passCards(1, 400, 'Knew it');
+  await advanceCards(1, 400, 'Knew it');
   await leaveRun();
 
   await press('Simulator');

@@ -109,7 +109,7 @@ it('shares nothing when writing the export fails', async () => {
   expect(files.openShareSheet).not.toHaveBeenCalled();
 });
 
-it('says what a backup adds and merges it after confirmation', async () => {
+it('lists the records that a backup adds and merges it after confirmation', async () => {
   await chooseBackup(await exportText(await createRepositoryWithMatch()));
   expect(screen.getByText('1 new')).toBeOnTheScreen();
 
@@ -119,7 +119,7 @@ it('says what a backup adds and merges it after confirmation', async () => {
   expect(screen.getByText('2 won, 0 lost')).toBeOnTheScreen();
 });
 
-it('says how to finish an interrupted restore', async () => {
+it('shows instructions after an interrupted restore', async () => {
   const { repository } = await chooseBackup(await exportText(await createRepositoryWithMatch()));
   repository.failNextWrite();
 

@@ -53,7 +53,7 @@ it('acceptance 8: lists 16 cards for "a" and 7 for "o/wa", in the order that Sta
   expect(getListedCardIds()).toEqual([5, 26, 72, 82, 60, 95, 44]);
 });
 
-it('leads from the empty state to the Trainer', async () => {
+it('links to the Trainer from the empty state', async () => {
   await openStats([]);
   expect(screen.getByText('No practice yet — start a Trainer run.')).toBeOnTheScreen();
 

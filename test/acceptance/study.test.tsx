@@ -110,7 +110,7 @@ describe('the kana pad', () => {
 });
 
 describe('Daily Review', () => {
-  it('leads a new player to the lessons', async () => {
+  it('links to the lessons from its empty state', async () => {
     await renderApp();
     await press('Daily Review');
 
@@ -133,9 +133,9 @@ describe('Daily Review', () => {
     expect(screen.getByRole('button', { name: 'ちは' })).toHaveTextContent(/Due$/);
   });
 
-  it('is done for today once a card lost in a match has been reviewed', async () => {
+  it('shows the next due date once a card lost in a match has been reviewed', async () => {
     const repository = await createFakeRepository();
-    await repository.saveMatch('a', buildMatch({ lostIds: [17] }), INSTANT);
+    await repository.saveMatch('a', buildMatch({ lostIds: [17] }), new Date().toISOString());
     await renderApp({ repository });
     await press('Daily Review');
     expect(screen.getByText('Lost in a match')).toBeOnTheScreen();

@@ -88,7 +88,7 @@ it('shows no badge for a run that ties the best', async () => {
   await waitForFirstPrompt();
   await answerQuestions(10, 800);
 
-  expect(screen.getByText('Level with your best')).toBeOnTheScreen();
+  expect(screen.getByText('Tied with your best')).toBeOnTheScreen();
   expect(screen.queryByText('New best average')).not.toBeOnTheScreen();
 });
 

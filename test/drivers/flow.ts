@@ -8,7 +8,7 @@ export async function waitForCountdown() {
   await advanceToNextFrame();
 }
 
-export async function passCards(
+export async function advanceCards(
   cardCount: number,
   intervalMs: number,
   buttonName: string | RegExp = /Next card/,
@@ -23,6 +23,6 @@ export async function passCards(
 
 /** Passes the remaining `cardCount` cards and waits for the result. */
 export async function finishFlow(cardCount: number, intervalMs: number, buttonName?: string) {
-  await passCards(cardCount, intervalMs, buttonName);
+  await advanceCards(cardCount, intervalMs, buttonName);
   await advanceTime(FINISH_DELAY_MS);
 }

@@ -9,7 +9,7 @@ import {
   getTerritoryAreas,
   type Territory,
 } from '../../domain/board/areas';
-import type { BoardCard, BoardPosition } from '../../domain/board/board';
+import { type BoardCard, type BoardPosition, INNER_END_INDEX } from '../../domain/board/board';
 import { getCard } from '../../domain/cards/deck';
 import { formatArea, formatFullArea } from './formatArea';
 
@@ -30,7 +30,7 @@ function createMoveActions(t: TFunction, territory: Territory): MoveAction[] {
     { label: t('board.moveInward'), getPosition: card => ({ ...card, index: card.index + 1 }) },
     ...getTerritoryAreas(territory).map(area => ({
       label: t('board.moveTo', { area: formatArea(t, area) }),
-      getPosition: () => ({ ...area, index: Infinity }),
+      getPosition: () => ({ ...area, index: INNER_END_INDEX }),
     })),
   ];
 }

@@ -9,7 +9,7 @@ import { ThemedText } from '../ThemedText';
 
 const TOAST_DURATION_MS = 2500;
 
-/** Sits at the top of the window, where neither the keyboard nor a sheet covers it. */
+/** Drawn at the top of the window, where neither the keyboard nor a sheet covers it. */
 function ToastMessage({ message }: { message: string }): ReactNode {
   const { top } = useSafeAreaInsets();
   const content = (

@@ -6,8 +6,8 @@ import { getCard } from '../../domain/cards/deck';
 import type { Answer } from '../../domain/sessions/Attempt';
 import { CardLinkRow } from '../cards/CardLinkRow';
 import { Badge } from '../feedback/Badge';
-import { Meter } from '../figures/Meter';
-import { Seconds } from '../figures/Quantity';
+import { Meter } from '../metrics/Meter';
+import { Seconds } from '../metrics/Quantity';
 import { ThemedText } from '../ThemedText';
 
 interface Props {

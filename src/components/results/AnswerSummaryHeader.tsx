@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Answer } from '../../domain/sessions/Attempt';
 import { summarizeAnswers } from '../../domain/sessions/summarizeAnswers';
-import { MetricRow } from '../figures/MetricRow';
-import { Seconds } from '../figures/Quantity';
+import { MetricRow } from '../metrics/MetricRow';
+import { Seconds } from '../metrics/Quantity';
 import { ResultHeadline } from './ResultHeadline';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
   caption: string;
 }
 
-/** The figures of a run that is answered by touch and keeps no personal best. */
+/** The metrics of a run that is answered by touch and keeps no personal best. */
 export function AnswerSummaryHeader({ answers, caption }: Props): ReactNode {
   const { t } = useTranslation();
   const { averageMs, correctCount, fastestMs, slowestMs } = summarizeAnswers(answers);

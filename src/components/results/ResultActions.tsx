@@ -8,29 +8,34 @@ import { ActionButton } from '../controls/ActionButton';
 export interface ResultActionsProps {
   repeatLabel?: string;
   onRepeat: () => void;
-  /** A Trainer run on the cards that need work. It is the main action if it has any cards. */
+  /** A Trainer run on the missed or slow cards. It is the main action if it has any cards. */
   drill: { label: string; config: TrainerConfig };
+  /** The main action if there is nothing to drill. */
+  nextAction?: { label: string; onPress: () => void };
 }
 
-export function ResultActions({ repeatLabel, onRepeat, drill }: ResultActionsProps): ReactNode {
+export function ResultActions({
+  repeatLabel,
+  onRepeat,
+  drill,
+  nextAction,
+}: ResultActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasDrill = drill.config.cardIds.length > 0;
+  const drillAction = {
+    label: drill.label,
+    onPress: () => navigation.dispatch(StackActions.replace('TrainerRun', drill.config)),
+  };
+  const mainAction = drill.config.cardIds.length > 0 ? drillAction : nextAction;
   return (
     <>
       <ActionButton
-        variant={hasDrill ? 'secondary' : 'primary'}
+        variant={mainAction ? 'secondary' : 'primary'}
         label={repeatLabel ?? t('result.runAgain')}
         onPress={onRepeat}
         className="flex-1"
       />
-      {hasDrill && (
-        <ActionButton
-          label={drill.label}
-          onPress={() => navigation.dispatch(StackActions.replace('TrainerRun', drill.config))}
-          className="flex-1"
-        />
-      )}
+      {mainAction && <ActionButton {...mainAction} className="flex-[1.4]" />}
     </>
   );
 }

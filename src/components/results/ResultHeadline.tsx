@@ -22,12 +22,12 @@ function NewBestBadge({ label }: { label: string }): ReactNode {
 }
 
 interface Props {
-  /** Names the main figure. */
+  /** Names the main metric. */
   label: string;
   /** Replaces `label` when the run set a personal best. */
   newBestLabel?: string;
   caption: string;
-  /** The main figure. */
+  /** The main metric. */
   children: ReactNode;
 }
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ActiveSession } from '../../hooks/session/useSession';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { ActionButton } from '../controls/ActionButton';
 import { ConfirmationSheet } from '../overlays/ConfirmationSheet';
 import { ThemedIcon } from '../ThemedIcon';
@@ -13,7 +13,7 @@ import { ThemedText } from '../ThemedText';
 
 function PauseOverlay({ onResume }: { onResume: () => void }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <View className="absolute inset-0 items-center justify-center px-gutter">
       <View className="mb-4 size-16 items-center justify-center rounded-full bg-muted">
@@ -27,11 +27,7 @@ function PauseOverlay({ onResume }: { onResume: () => void }): ReactNode {
       </ThemedText>
       <View className="mt-6 w-64 gap-2">
         <ActionButton label={t('session.resume')} onPress={onResume} />
-        <ActionButton
-          variant="secondary"
-          label={t('session.endRun')}
-          onPress={() => navigation.goBack()}
-        />
+        <ActionButton variant="secondary" label={t('session.endRun')} onPress={closeScreen} />
       </View>
     </View>
   );
@@ -46,6 +42,12 @@ interface Props {
 export function PausableContent({ session, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { isPaused, resume, leaveConfirmation } = session;
+
+  function continueRun(): void {
+    leaveConfirmation.cancel();
+    resume();
+  }
+
   return (
     <View className="flex-1 bg-background">
       <View
@@ -63,7 +65,7 @@ export function PausableContent({ session, children }: Props): ReactNode {
           confirmLabel={t('session.leave')}
           cancelLabel={t('session.stay')}
           onConfirm={leaveConfirmation.confirm}
-          onCancel={leaveConfirmation.cancel}
+          onCancel={continueRun}
         />
       )}
     </View>

@@ -2,7 +2,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { usePersonalBest } from '../../hooks/session/usePersonalBest';
+import { usePersonalBest } from '../../hooks/session/bestQueries';
 import { ThemedIcon } from '../ThemedIcon';
 import { ThemedText } from '../ThemedText';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ActiveSession } from '../../hooks/session/useSession';
-import { Meter } from '../figures/Meter';
 import { ScreenFrame } from '../layout/ScreenFrame';
+import { Meter } from '../metrics/Meter';
 import { PausableContent } from './PausableContent';
 import { SessionHeader } from './SessionHeader';
 

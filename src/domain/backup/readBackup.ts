@@ -1,4 +1,5 @@
 import chunk from 'lodash-es/chunk';
+import partition from 'lodash-es/partition';
 
 import { type Settings, settingsSchema } from '../settings/Settings';
 import { COLLECTION_NAMES, type CollectionName, RECORD_SCHEMAS } from './backupRecords';
@@ -49,12 +50,21 @@ export async function readBackup(
   visitBatch: RecordBatchHandler<void>,
   onProgress?: (ratio: number) => void,
 ): Promise<Settings> {
+  // Collected across chunks, because choosing the active layout needs all of them in one batch.
+  const rawLayouts: RawRecord[] = [];
   const parser = createBackupParser();
   for (let offset = 0; offset < file.byteCount; offset += CHUNK_BYTE_COUNT) {
     onProgress?.(offset / file.byteCount);
     const rawRecords = parser.writeBytes(await file.readBytes(offset, CHUNK_BYTE_COUNT));
-    for (const name of COLLECTION_NAMES) await visitCollection(name, rawRecords, visitBatch);
+    const [layouts, otherRecords] = partition(
+      rawRecords,
+      record => record.collectionName === 'layouts',
+    );
+    rawLayouts.push(...layouts);
+    for (const name of COLLECTION_NAMES) await visitCollection(name, otherRecords, visitBatch);
   }
+  await visitCollection('layouts', rawLayouts, visitBatch);
+
   if (!parser.isComplete()) throw new InvalidBackupError('truncated');
   const missingName = COLLECTION_NAMES.find(name => !parser.arrayKeys.has(name));
   if (missingName) throw new InvalidBackupError('invalidRecord', missingName);

@@ -7,7 +7,7 @@ it('closes the gap of a removed card towards the outer edge', () => {
   expect(removeCard(buildBoard({ ownR3: [1, 2, 3] }), 1)).toEqual(buildBoard({ ownR3: [2, 3] }));
 });
 
-it('makes room for a moved card', () => {
+it('shifts the inner cards when a card is inserted', () => {
   const board = moveCard(buildBoard({ ownL1: [1], ownR3: [2, 3] }), 1, {
     zone: 'ownR',
     row: 3,

@@ -11,6 +11,9 @@ export interface BoardPosition extends BoardArea {
   readonly index: number;
 }
 
+/** As the `index` of a target position: after the innermost card of the area. */
+export const INNER_END_INDEX = Infinity;
+
 export interface BoardCard extends BoardPosition {
   readonly cardId: number;
 }

@@ -1,5 +1,5 @@
 // The 'worklet' directives let the drag gesture call these functions on the UI thread. A worklet
-// captures what it calls when it is defined, so each function stands above its callers.
+// captures what it calls when it is defined, so each function precedes its callers.
 import { CARD_ASPECT_RATIO } from '../cards/Card';
 import { getTerritory, isOnScreenLeft, SCREEN_ROWS } from './areas';
 import {

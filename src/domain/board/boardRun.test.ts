@@ -81,11 +81,11 @@ describe('Blind', () => {
     ]);
   });
 
-  it('turns only the touched card down again for the next read', () => {
+  it('turns both cards down again for the next read', () => {
     const run = applyEvents([answerWith(2), ADVANCED], { mode: 'blind' });
 
     expect([getCardAppearance(run, 1), getCardAppearance(run, 2)]).toEqual([
-      {},
+      { isFaceDown: true },
       { isFaceDown: true },
     ]);
   });

@@ -5,7 +5,7 @@ import { type BoardPosition, findBoardCard, moveCard, removeCard } from './board
 import type { BoardConfig } from './boardSetup';
 import type { Deal } from './dealBoard';
 
-/** The silence before a read, in which the cards settle and the hand returns. */
+/** The delay before a read. It outlasts the animation of the cards that move. */
 export const READ_DELAY_MS = 700;
 export const HIT_FEEDBACK_MS = 700;
 

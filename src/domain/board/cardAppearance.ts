@@ -15,6 +15,6 @@ export function getCardAppearance(run: BoardRun, cardId: number): CardAppearance
   const answer = run.answers[run.readIndex];
   if (cardId === answer?.cardId) return { mark: 'raised' };
   if (cardId === answer?.touchedCardId) return { mark: 'wrong' };
-  const isStillToBeRead = run.readingOrder.includes(cardId, run.readIndex);
-  return run.mode === 'blind' && isStillToBeRead ? { isFaceDown: true } : {};
+  // A card that has been read turns down again, so that the last reads are as hard as the first.
+  return run.mode === 'blind' && run.readingOrder.includes(cardId) ? { isFaceDown: true } : {};
 }

@@ -18,6 +18,7 @@ import {
   type BoardPosition,
   countRowCards,
   getAreaCards,
+  INNER_END_INDEX,
   insertCard,
   isRowFull,
 } from './board';
@@ -100,7 +101,7 @@ export function addCards(
   for (const cardId of remainingCardIds) {
     const overflowArea = usesOverflow ? findOverflowArea(board) : undefined;
     const area = overflowArea ?? chooseBalancedArea(board, territory, random);
-    board = insertCard(board, cardId, { ...area, index: Infinity });
+    board = insertCard(board, cardId, { ...area, index: INNER_END_INDEX });
   }
   return { board, overflowCardIds: usesOverflow ? remainingCardIds : [] };
 }

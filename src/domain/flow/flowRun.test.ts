@@ -18,9 +18,9 @@ function applyEvents(...events: FlowEvent[]) {
 
 it('measures each card from its own display and each split from the first', () => {
   const run = applyEvents(
-    { type: 'cardPassed', correct: true, atMs: 3400 },
+    { type: 'cardAnswered', correct: true, atMs: 3400 },
     { type: 'cardShown', atMs: 3410 },
-    { type: 'cardPassed', correct: false, atMs: 4000 },
+    { type: 'cardAnswered', correct: false, atMs: 4000 },
   );
 
   expect(run.answers).toMatchObject([
@@ -32,21 +32,21 @@ it('measures each card from its own display and each split from the first', () =
 it('discards a touch during the countdown', () => {
   const run = createRun([1, 2]);
 
-  expect(reduceFlowRun(run, { type: 'cardPassed', correct: true, atMs: 2000 })).toBe(run);
+  expect(reduceFlowRun(run, { type: 'cardAnswered', correct: true, atMs: 2000 })).toBe(run);
 });
 
 it('discards a touch stamped before the card appeared', () => {
-  expect(applyEvents({ type: 'cardPassed', correct: true, atMs: 2999 }).answers).toEqual([]);
+  expect(applyEvents({ type: 'cardAnswered', correct: true, atMs: 2999 }).answers).toEqual([]);
 });
 
 it('discards a touch after the last card', () => {
   const run = applyEvents(
-    { type: 'cardPassed', correct: true, atMs: 3400 },
+    { type: 'cardAnswered', correct: true, atMs: 3400 },
     { type: 'cardShown', atMs: 3410 },
-    { type: 'cardPassed', correct: true, atMs: 4000 },
+    { type: 'cardAnswered', correct: true, atMs: 4000 },
   );
 
-  expect(reduceFlowRun(run, { type: 'cardPassed', correct: true, atMs: 4100 })).toBe(run);
+  expect(reduceFlowRun(run, { type: 'cardAnswered', correct: true, atMs: 4100 })).toBe(run);
 });
 
 it.each([

@@ -5,7 +5,7 @@ import { getReactionMs } from '../sessions/promptTiming';
 import type { FlowConfig } from './flowSetup';
 
 export const COUNTDOWN_MS = 3000;
-/** Absorbs the taps that overshoot the last card and would otherwise land on the result. */
+/** Taps after the last card are discarded for this long, so that none reaches the result screen. */
 export const FINISH_DELAY_MS = 700;
 
 export interface FlowCard {
@@ -35,7 +35,7 @@ export interface FlowRun {
 export type FlowEvent =
   | { type: 'advanced' }
   | { type: 'cardShown'; atMs: number }
-  | { type: 'cardPassed'; correct: boolean; atMs: number };
+  | { type: 'cardAnswered'; correct: boolean; atMs: number };
 
 export function createFlowRun(config: FlowConfig, random: RandomSource): FlowRun {
   const cards = shuffleItems(config.cardIds, random).map(cardId => ({
@@ -63,12 +63,12 @@ export function reduceFlowRun(run: FlowRun, event: FlowEvent): FlowRun {
       };
     case 'cardShown':
       return { ...run, shownAtMs: event.atMs, startedAtMs: run.startedAtMs ?? event.atMs };
-    case 'cardPassed':
-      return passCard(run, event.correct, event.atMs);
+    case 'cardAnswered':
+      return advanceCard(run, event.correct, event.atMs);
   }
 }
 
-function passCard(run: FlowRun, correct: boolean, atMs: number): FlowRun {
+function advanceCard(run: FlowRun, correct: boolean, atMs: number): FlowRun {
   const reactionMs = getReactionMs(run.shownAtMs, atMs);
   if (reactionMs === null || run.startedAtMs === null) return run;
 

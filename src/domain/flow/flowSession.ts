@@ -1,5 +1,5 @@
 import { MIN_BEST_CARD_COUNT } from '../sessions/PersonalBest';
-import type { SessionPlan, SessionProgress } from '../sessions/sessionUpdate';
+import type { SessionCompletion, SessionPlan, SessionProgress } from '../sessions/sessionUpdate';
 import { getFlowTotalMs } from './flowResult';
 import type { FlowRun } from './flowRun';
 import type { FlowConfig } from './flowSetup';
@@ -22,7 +22,7 @@ export function getFlowPlan({ cardIds, filterDesc }: FlowConfig): SessionPlan {
   };
 }
 
-function getCompletion({ answers }: FlowRun): SessionProgress['completion'] {
+function getCompletion({ answers }: FlowRun): SessionCompletion {
   const totalMs = getFlowTotalMs(answers);
   const bestCandidate = { valueMs: totalMs, splitsMs: answers.map(answer => answer.splitMs) };
   return { totalMs, bestCandidate: answers.length >= MIN_BEST_CARD_COUNT ? bestCandidate : null };
@@ -33,6 +33,7 @@ export function getFlowProgress(run: FlowRun, { mode }: FlowConfig): SessionProg
     // "reveal" cannot know whether the player was right, so it records no attempts.
     answers: mode === 'say' ? run.answers : [],
     hasUnrecordedProgress: run.answers.length > 0,
-    completion: run.phase === 'complete' ? getCompletion(run) : null,
+    completion: run.answers.length === run.cards.length ? getCompletion(run) : null,
+    isResultReady: run.phase === 'complete',
   };
 }

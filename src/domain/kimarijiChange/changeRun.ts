@@ -1,8 +1,11 @@
-import { serializeCardFilter } from '../cards/cardFilter';
 import { getItemAt } from '../collections/getItemAt';
 import type { Answer } from '../sessions/Attempt';
-import { getReactionMs, isDoubleTap, START_DELAY_MS } from '../sessions/promptTiming';
-import type { SessionPlan, SessionProgress } from '../sessions/sessionUpdate';
+import {
+  getReactionMs,
+  isDoubleTap,
+  isDoubleTapOnNext,
+  START_DELAY_MS,
+} from '../sessions/promptTiming';
 import type { ChangeQuestion } from './createChangeQuestions';
 
 export const CORRECT_FEEDBACK_MS = 600;
@@ -37,22 +40,6 @@ export function createChangeRun(questions: readonly ChangeQuestion[]): ChangeRun
   };
 }
 
-export function getChangePlan({ questions }: ChangeRun): SessionPlan {
-  const cardIds = questions.map(question => question.readCard.id);
-  return {
-    mode: 'kimarijiChange',
-    filterDesc: serializeCardFilter({ cardIds }),
-    cardCount: questions.length,
-  };
-}
-
-export function getChangeProgress({ phase, answers, lastAnswerAtMs }: ChangeRun): SessionProgress {
-  return {
-    answers,
-    completion: phase === 'complete' ? { totalMs: lastAnswerAtMs - START_DELAY_MS } : null,
-  };
-}
-
 export function reduceChangeRun(run: ChangeRun, event: ChangeEvent): ChangeRun {
   switch (event.type) {
     case 'promptShown':
@@ -69,7 +56,7 @@ export function reduceChangeRun(run: ChangeRun, event: ChangeEvent): ChangeRun {
 
 function recordAnswer(run: ChangeRun, kimariji: string, atMs: number): ChangeRun {
   const reactionMs = getReactionMs(run.shownAtMs, atMs);
-  if (reactionMs === null) return run;
+  if (reactionMs === null || isDoubleTapOnNext(run, atMs)) return run;
 
   const { card, currentKimariji } = getItemAt(run.questions, run.questionIndex);
   const correct = kimariji === currentKimariji;

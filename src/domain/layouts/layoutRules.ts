@@ -15,7 +15,7 @@ export interface DuplicateCard {
   readonly slots: readonly Slot[];
 }
 
-export interface SlotRefusal {
+export interface SlotLimitViolation {
   readonly limit: 'territory' | 'row';
   /** The existing slot that is offered instead. */
   readonly alternative: Slot;
@@ -39,7 +39,10 @@ export function getUnassignedCardIds(slots: readonly Slot[]): number[] {
 }
 
 /** Returns why `area` cannot take another slot, or `null` if it can. */
-export function findSlotRefusal(slots: readonly Slot[], area: BoardArea): SlotRefusal | null {
+export function findSlotLimitViolation(
+  slots: readonly Slot[],
+  area: BoardArea,
+): SlotLimitViolation | null {
   const territory = getTerritory(area.zone);
   const territorySlots = getTerritorySlots(slots, territory);
   const rowSlots = territorySlots.filter(slot => slot.row === area.row);

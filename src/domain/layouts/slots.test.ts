@@ -3,6 +3,7 @@ import {
   groupSlotEntries,
   moveSlotCard,
   moveSlotCardUp,
+  removeDuplicatesOf,
   removeSlotCard,
   type Slot,
   swapSlots,
@@ -42,4 +43,10 @@ it('swaps two slots', () => {
   expect(swapSlots(buildSlots([1], [2, 3]), getAddress(1), getAddress(2))).toEqual(
     buildSlots([2, 3], [1]),
   );
+});
+
+it("removes a slot's cards from the other slots", () => {
+  const slots = buildSlots([1], [2, 3], [1, 3]);
+
+  expect(removeDuplicatesOf(slots, slots[2]!)).toEqual(buildSlots([2], [1, 3]));
 });

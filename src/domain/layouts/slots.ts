@@ -98,6 +98,15 @@ export function moveSlotCard(
   return removeSlotCard(addSlotCards(slots, target, [cardId]), source, cardId);
 }
 
+/** Removes the cards of `keptSlot` from every other slot. */
+export function removeDuplicatesOf(slots: readonly Slot[], keptSlot: Slot): Slot[] {
+  return renumberSlots(
+    slots.map(slot =>
+      slot === keptSlot ? slot : { ...slot, cardIds: without(slot.cardIds, ...keptSlot.cardIds) },
+    ),
+  );
+}
+
 /** Swaps the card with the one before it in its slot. */
 export function moveSlotCardUp(
   slots: readonly Slot[],

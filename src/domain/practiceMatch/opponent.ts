@@ -17,7 +17,7 @@ export interface OpponentPlan {
   readonly reactionMs: number;
   readonly commitsFoul: boolean;
   /** In [0, 1). Selects the card that the opponent touches in a foul, or sends. */
-  readonly choice: number;
+  readonly randomValue: number;
 }
 
 export function getMedianReactionMs(opponentLevel: number): number {
@@ -30,7 +30,7 @@ export function createOpponentPlan(opponentLevel: number, random: RandomSource):
   return {
     reactionMs: Math.round(getMedianReactionMs(opponentLevel) * factor),
     commitsFoul: random() < FOUL_PROBABILITY,
-    choice: random(),
+    randomValue: random(),
   };
 }
 
@@ -44,7 +44,7 @@ export function getOpponentTouches(
   const wrongCards = board.filter(
     card => !readCard || getTerritory(card.zone) !== getTerritory(readCard.zone),
   );
-  const foulCard = plan.commitsFoul ? chooseItem(wrongCards, plan.choice) : undefined;
+  const foulCard = plan.commitsFoul ? chooseItem(wrongCards, plan.randomValue) : undefined;
   // After a foul, reaching the card read takes a second reaction.
   return compact([foulCard, readCard]).map((card, index) => ({
     player: 'opponent',

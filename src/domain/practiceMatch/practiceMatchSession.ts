@@ -15,6 +15,7 @@ export function getPracticeMatchProgress({
   return {
     answers,
     hasUnrecordedProgress: records.length > 0,
+    isResultReady: phase === 'complete',
     completion: phase === 'complete' ? { totalMs: lastReadEndAtMs } : null,
   };
 }

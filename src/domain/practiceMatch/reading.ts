@@ -10,8 +10,8 @@ import {
 } from './PracticeMatch';
 import { resolveRead, type Touch } from './resolveRead';
 
-/** How long after its deciding kana an empty read ends. */
-const EMPTY_READ_MS = 1200;
+/** Measured from the deciding kana. */
+const MIN_EMPTY_READ_MS = 1200;
 /** A touch that the player made before the opponent's can reach the app after it. */
 const TOUCH_DELIVERY_MS = 100;
 const RESOLUTION_DISPLAY_MS = 1100;
@@ -42,7 +42,9 @@ function getAnswers({ cardId, take, fouls }: ReadRecord, ownTouches: readonly To
 
 export function startRead(match: PracticeMatch, shownAtMs: number): PracticeMatch {
   const lastTouch = getPlannedTouches(match).at(-1);
-  const endOffsetMs = lastTouch ? lastTouch.offsetMs + TOUCH_DELIVERY_MS : EMPTY_READ_MS;
+  // An empty read is not shorter than a contested one, or waiting would tell the two apart.
+  const emptyReadMs = Math.max(getCurrentRead(match).opponentPlan.reactionMs, MIN_EMPTY_READ_MS);
+  const endOffsetMs = (lastTouch?.offsetMs ?? emptyReadMs) + TOUCH_DELIVERY_MS;
   return { ...match, shownAtMs, advanceAtMs: getDecidingAtMs(match, shownAtMs) + endOffsetMs };
 }
 

@@ -17,7 +17,7 @@ const dealtMatch = createPracticeMatch(
 function planReads(...cardIds: number[]) {
   return cardIds.map(cardId => ({
     cardId,
-    opponentPlan: { reactionMs: 1000, commitsFoul: false, choice: 0 },
+    opponentPlan: { reactionMs: 1000, commitsFoul: false, randomValue: 0 },
   }));
 }
 

@@ -52,7 +52,7 @@ it('counts one foul for several touches in the territory without the card read',
   );
 });
 
-it('brings two cards for touching both territories on an empty read', () => {
+it('makes the opponent send two cards for touches in both territories on an empty read', () => {
   expect(
     resolveRead(board, EMPTY_READ_ID, [buildTouch('own', 1), buildTouch('own', 11)]).sendCount,
   ).toBe(-2);

@@ -24,13 +24,13 @@ export function startArranging(match: PracticeMatch): PracticeMatch {
 }
 
 function transferCard(match: PracticeMatch, cardId: number, receiver: Territory): PracticeMatch {
-  const { choice } = getCurrentRead(match).opponentPlan;
+  const { randomValue } = getCurrentRead(match).opponentPlan;
   const { board } = addCards(
     removeCard(match.board, cardId),
     [cardId],
     receiver,
     match.homeSlots,
-    () => choice,
+    () => randomValue,
   );
   return { ...match, board, sentCardIds: [...match.sentCardIds, cardId] };
 }
@@ -49,7 +49,7 @@ export function getReceivedCardIds({ board, sentCardIds }: PracticeMatch): numbe
 
 export function applyResolution(match: PracticeMatch, atMs: number): PracticeMatch {
   const { cardId, sendCount } = getItemAt(match.records, match.readIndex);
-  const { choice } = getCurrentRead(match).opponentPlan;
+  const { randomValue } = getCurrentRead(match).opponentPlan;
   let nextMatch: PracticeMatch = {
     ...match,
     board: removeCard(match.board, cardId),
@@ -57,7 +57,7 @@ export function applyResolution(match: PracticeMatch, atMs: number): PracticeMat
     pendingSendCount: Math.max(sendCount, 0),
   };
   for (let receivedCount = 0; receivedCount < -sendCount; receivedCount++) {
-    const sentCard = chooseItem(getTerritoryCards(nextMatch.board, 'opponent'), choice);
+    const sentCard = chooseItem(getTerritoryCards(nextMatch.board, 'opponent'), randomValue);
     nextMatch = transferCard(nextMatch, sentCard.cardId, 'own');
   }
   return continueMatch(nextMatch, atMs);

@@ -11,19 +11,22 @@ export interface SessionPlan {
   readonly cardCount: number;
   /** Set by the modes that keep a personal best. */
   readonly bestKey?: string;
-  /** Set if finishing the session completes a lesson. */
-  readonly lessonId?: string;
+}
+
+export interface SessionCompletion {
+  readonly totalMs: number;
+  readonly bestCandidate?: BestCandidate | null;
+  readonly completedLessonId?: string;
 }
 
 /** The part of a mode's state that the shared session logic reads. */
 export interface SessionProgress {
   /** Append-only. Each becomes an attempt. */
   readonly answers: readonly Answer[];
-  /** `null` until the run is over. */
-  readonly completion: {
-    readonly totalMs: number;
-    readonly bestCandidate?: BestCandidate | null;
-  } | null;
+  /** `null` until the last answer. */
+  readonly completion: SessionCompletion | null;
+  /** True once the feedback on the last answer is over. */
+  readonly isResultReady: boolean;
   /** True between an answer and a prompt that follows it automatically. Saving waits meanwhile. */
   readonly isPromptPending?: boolean;
   /** True if leaving would lose progress that `answers` does not hold. */
@@ -31,15 +34,13 @@ export interface SessionProgress {
 }
 
 /** A session at one instant. */
-export interface SessionSnapshot extends SessionPlan {
+interface SessionSnapshot extends SessionPlan, SessionCompletion {
   readonly id: string;
   readonly startedAt: string;
   readonly state: SessionState;
-  readonly totalMs: number;
   readonly answers: readonly Answer[];
   /** The number of leading `answers` that an earlier update already holds. */
   readonly recordedAnswerCount: number;
-  readonly bestCandidate: BestCandidate | null;
 }
 
 /** The records that one change to a session writes. */
@@ -56,7 +57,15 @@ export function createSessionUpdate(
   now: Date,
   createId: () => string,
 ): SessionUpdate {
-  const { id: sessionId, mode, state, answers, bestKey, bestCandidate, lessonId } = snapshot;
+  const {
+    id: sessionId,
+    mode,
+    state,
+    answers,
+    bestKey,
+    bestCandidate,
+    completedLessonId: lessonId,
+  } = snapshot;
   const at = now.toISOString();
   const localDate = getLocalDate(now);
   const isFinished = state === 'finished';

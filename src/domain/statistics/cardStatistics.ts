@@ -1,4 +1,5 @@
 import maxBy from 'lodash-es/maxBy';
+import orderBy from 'lodash-es/orderBy';
 import sortBy from 'lodash-es/sortBy';
 
 import { type Card, SOUND_GROUPS, type SoundGroup } from '../cards/Card';
@@ -15,11 +16,13 @@ import {
   type Totals,
 } from './totals';
 
+const MAX_FAST_REACTION_MS = 5000;
+
 export const CARD_STATUSES = ['fast', 'slow', 'weak', 'unseen'] as const;
 
 export type CardStatus = (typeof CARD_STATUSES)[number];
 
-/** One card's figures in one practice mode. */
+/** One card's metrics in one practice mode. */
 export interface CardStatistics {
   readonly card: Card;
   readonly totals: Totals;
@@ -32,7 +35,7 @@ export function getLatestMode(cardTotals: readonly CardTotals[]): PracticeMode |
   return maxBy(cardTotals, totals => totals.lastAttemptAt)?.mode;
 }
 
-/** Returns the figures of all 100 cards for `mode`, in the custom order. */
+/** Returns the metrics of all 100 cards for `mode`, in the custom order. */
 export function getCardStatistics(
   cardTotals: readonly CardTotals[],
   mode: PracticeMode,
@@ -45,7 +48,8 @@ export function getCardStatistics(
   function getStatus(cardId: number, totals: Totals): CardStatus {
     if (weakCardIds.includes(cardId)) return 'weak';
     if (totals.attemptCount === 0) return 'unseen';
-    return totals.timedCount === 0 || slowCardIds.includes(cardId) ? 'slow' : 'fast';
+    const averageMs = getAverageReactionMs(totals) ?? Infinity;
+    return averageMs > MAX_FAST_REACTION_MS || slowCardIds.includes(cardId) ? 'slow' : 'fast';
   }
 
   return sortByCustomOrder(CARDS).map(card => {
@@ -54,7 +58,7 @@ export function getCardStatistics(
   });
 }
 
-/** Puts the worst figure first and cards without one last. Ties keep the custom order. */
+/** Puts the worst metric first and cards without one last. Ties keep the custom order. */
 export function sortCardStatistics(
   statistics: readonly CardStatistics[],
   sort: CardSort,
@@ -65,7 +69,7 @@ export function sortCardStatistics(
     case 'accuracy':
       return sortBy(statistics, ({ totals }) => getAccuracy(totals) ?? Infinity);
     case 'time':
-      return sortBy(statistics, ({ totals }) => -(getAverageReactionMs(totals) ?? -Infinity));
+      return orderBy(statistics, ({ totals }) => getAverageReactionMs(totals) ?? 0, 'desc');
   }
 }
 

@@ -61,7 +61,13 @@ it('leaves out a lost card that has been answered correctly since', async () => 
   const items = await loadItems(
     {
       matches: [buildMatch({ lostIds: [1] })],
-      schedules: [buildSchedule({ lastCorrectDate: '2027-01-11', dueDate: '2027-01-20' })],
+      schedules: [
+        buildSchedule({
+          lastCorrectDate: '2027-01-11',
+          dueDate: '2027-01-20',
+          updatedAt: '2027-01-11T10:00:00.000Z',
+        }),
+      ],
     },
     '2027-01-12',
   );

@@ -1,4 +1,6 @@
+import keyBy from 'lodash-es/keyBy';
 import min from 'lodash-es/min';
+import partition from 'lodash-es/partition';
 import sortBy from 'lodash-es/sortBy';
 import uniqBy from 'lodash-es/uniqBy';
 
@@ -6,7 +8,7 @@ import type { Match } from '../matches/Match';
 import { getSlowCardIds } from '../statistics/getSlowCardIds';
 import { getWeakCardIds } from '../statistics/getWeakCardIds';
 import type { CardTotals } from '../statistics/totals';
-import { getDayDifference, getLocalDate, type LocalDate } from '../time/localDate';
+import { addLocalDays, getDayDifference, getLocalDate, type LocalDate } from '../time/localDate';
 import type { ReviewSchedule } from './studyRecords';
 
 const MAX_REVIEW_CARD_COUNT = 20;
@@ -38,6 +40,12 @@ function createItems(reason: ReviewReason, cardIds: readonly number[]): ReviewIt
   return cardIds.map(cardId => ({ cardId, reason }));
 }
 
+/** True if the card has been answered after the instant `at`, and correctly since that day. */
+function isReviewedSince(schedule: ReviewSchedule | undefined, at: string): boolean {
+  if (!schedule?.lastCorrectDate) return false;
+  return schedule.updatedAt > at && schedule.lastCorrectDate >= getLocalDate(new Date(at));
+}
+
 export async function loadDailyReview(
   source: ReviewSource,
   today: LocalDate,
@@ -47,25 +55,19 @@ export async function loadDailyReview(
     source.listCardTotals(),
     source.listMatches(0, RECENT_MATCH_COUNT),
   ]);
-  const lastCorrectDates = new Map(
-    schedules.map(({ cardId, lastCorrectDate }) => [cardId, lastCorrectDate]),
-  );
-
-  // A lost card stays until it is answered correctly on a day after the match was recorded.
-  function getUnreviewedLostIds({ lostIds, updatedAt }: Match): number[] {
-    const recordedDate = getLocalDate(new Date(updatedAt));
-    return lostIds.filter(cardId => (lastCorrectDates.get(cardId) ?? recordedDate) <= recordedDate);
-  }
-
+  const schedulesByCardId = keyBy(schedules, 'cardId');
   const recentMatches = matches.filter(
     match => getDayDifference(today, match.date) <= RECENT_MATCH_DAY_COUNT,
+  );
+  const lostCardIds = recentMatches.flatMap(match =>
+    match.lostIds.filter(cardId => !isReviewedSince(schedulesByCardId[cardId], match.createdAt)),
   );
   const dueSchedules = sortBy(
     schedules.filter(schedule => schedule.dueDate <= today),
     'dueDate',
   );
   const candidates = [
-    ...createItems('lost', recentMatches.flatMap(getUnreviewedLostIds)),
+    ...createItems('lost', lostCardIds),
     ...createItems(
       'due',
       dueSchedules.map(schedule => schedule.cardId),
@@ -77,10 +79,13 @@ export async function loadDailyReview(
     ),
   ];
 
+  const [postponedItems, items] = partition(
+    uniqBy(candidates, 'cardId'),
+    ({ cardId }) => schedulesByCardId[cardId]?.lastCorrectDate === today,
+  );
+  const earliestDueDate = min(schedules.map(schedule => schedule.dueDate)) ?? null;
   return {
-    items: uniqBy(candidates, 'cardId')
-      .filter(({ cardId }) => lastCorrectDates.get(cardId) !== today)
-      .slice(0, MAX_REVIEW_CARD_COUNT),
-    nextDueDate: min(schedules.map(schedule => schedule.dueDate)) ?? null,
+    items: items.slice(0, MAX_REVIEW_CARD_COUNT),
+    nextDueDate: postponedItems.length > 0 ? addLocalDays(today, 1) : earliestDueDate,
   };
 }

@@ -7,7 +7,8 @@ import { getReading } from '../cards/cardText';
 import { getGroupCards } from '../cards/customOrder';
 import { getCardIds } from '../cards/deck';
 import { getItemAt } from '../collections/getItemAt';
-import { createRepeatedDrillConfig, type TrainerConfig } from '../trainer/trainerSetup';
+import { createRepeatedDrillConfig } from '../trainer/drillConfig';
+import type { TrainerConfig } from '../trainer/trainerSetup';
 
 const MAX_LESSON_CARD_COUNT = 6;
 

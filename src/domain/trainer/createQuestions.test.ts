@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { createSeededRandom } from '../../../dev/createSeededRandom';
 import { createQuestions } from './createQuestions';
-import { createDrillConfig, type TrainerConfig } from './trainerSetup';
+import { createDrillConfig } from './drillConfig';
+import type { TrainerConfig } from './trainerSetup';
 
 function createSeededQuestions(cardIds: number[], overrides: Partial<TrainerConfig>, seed = 1) {
   return createQuestions({ ...createDrillConfig(cardIds), ...overrides }, createSeededRandom(seed));

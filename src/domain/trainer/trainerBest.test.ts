@@ -1,6 +1,6 @@
 import { buildAnswer } from '../../../test/builders';
+import { createDrillConfig } from './drillConfig';
 import { getTrainerBestCandidate, getTrainerBestKey } from './trainerBest';
-import { createDrillConfig } from './trainerSetup';
 
 function buildAnswers(cardIds: number[]) {
   return cardIds.map(cardId => buildAnswer({ cardId, reactionMs: 900 }));

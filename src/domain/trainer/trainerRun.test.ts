@@ -44,6 +44,17 @@ it('keeps the revealed answer after a double tap on Skip', () => {
   expect(run.phase).toBe('revealing');
 });
 
+it('does not skip the following card after a double tap on Next', () => {
+  const run = applyEvents(
+    { type: 'skipped', atMs: 1100 },
+    { type: 'advanced', atMs: 4000 },
+    { type: 'promptShown', atMs: 4016 },
+    { type: 'skipped', atMs: 4150 },
+  );
+
+  expect(run.answers).toHaveLength(1);
+});
+
 it('discards text stamped before the prompt appeared', () => {
   expect(applyEvents({ type: 'textChanged', text: 'ちは', atMs: 999 }).answers).toEqual([]);
 });

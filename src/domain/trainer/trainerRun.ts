@@ -3,7 +3,12 @@ import { getCard } from '../cards/deck';
 import { isCorrectAnswer } from '../cards/isCorrectAnswer';
 import { getItemAt } from '../collections/getItemAt';
 import type { Answer } from '../sessions/Attempt';
-import { getReactionMs, isDoubleTap, START_DELAY_MS } from '../sessions/promptTiming';
+import {
+  getReactionMs,
+  isDoubleTap,
+  isDoubleTapOnNext,
+  START_DELAY_MS,
+} from '../sessions/promptTiming';
 
 export const FLASH_DURATION_MS = 250;
 
@@ -46,6 +51,10 @@ export function getQuestionCard(run: TrainerRun): Card {
   return getCard(getItemAt(run.questionCardIds, run.questionIndex));
 }
 
+export function isFullyAnswered(run: TrainerRun): boolean {
+  return run.answers.length === run.questionCardIds.length;
+}
+
 /** Returns the time at which the run advances without input, or `null` if it waits for input. */
 export function getAutoAdvanceAtMs(run: TrainerRun): number | null {
   if (run.phase === 'starting') return START_DELAY_MS;
@@ -61,7 +70,7 @@ export function reduceTrainerRun(run: TrainerRun, event: TrainerEvent): TrainerR
     case 'textSubmitted':
       return submitText(run, event.text, event.atMs);
     case 'skipped':
-      return isAcceptingInput(run, event.atMs) ? recordAnswer(run, null, event.atMs) : run;
+      return skipQuestion(run, event.atMs);
     case 'advanced':
       return advanceRun(run, event.atMs);
   }
@@ -82,6 +91,11 @@ function submitText(run: TrainerRun, text: string, atMs: number): TrainerRun {
   if (!isAcceptingInput(run, atMs) || text.trim() === '') return run;
   if (isCorrectAnswer(text, getQuestionCard(run))) return judgeText(run, text, atMs);
   return resetInput({ ...run, wrongSubmits: run.wrongSubmits + 1 });
+}
+
+function skipQuestion(run: TrainerRun, atMs: number): TrainerRun {
+  if (!isAcceptingInput(run, atMs) || isDoubleTapOnNext(run, atMs)) return run;
+  return recordAnswer(run, null, atMs);
 }
 
 /** Records a correct answer, or a skip if `reactionMs` is `null`. */
@@ -106,7 +120,7 @@ function recordAnswer(run: TrainerRun, reactionMs: number | null, atMs: number):
 function advanceRun(run: TrainerRun, atMs: number): TrainerRun {
   if (run.phase === 'asking' || run.phase === 'complete') return run;
   if (run.phase === 'revealing' && isDoubleTap(run.lastAnswerAtMs, atMs)) return run;
-  if (run.answers.length === run.questionCardIds.length) return { ...run, phase: 'complete' };
+  if (isFullyAnswered(run)) return { ...run, phase: 'complete' };
   return resetInput({ ...run, phase: 'asking', questionIndex: run.answers.length });
 }
 

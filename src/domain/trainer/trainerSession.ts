@@ -1,7 +1,8 @@
+import type { Answer } from '../sessions/Attempt';
 import { START_DELAY_MS } from '../sessions/promptTiming';
-import type { SessionPlan, SessionProgress } from '../sessions/sessionUpdate';
+import type { SessionCompletion, SessionPlan, SessionProgress } from '../sessions/sessionUpdate';
 import { getTrainerBestCandidate, getTrainerBestKey } from './trainerBest';
-import type { TrainerRun } from './trainerRun';
+import { isFullyAnswered, type TrainerRun } from './trainerRun';
 import { getQuestionCount, type TrainerConfig } from './trainerSetup';
 
 export function getTrainerPlan(config: TrainerConfig): SessionPlan {
@@ -10,7 +11,6 @@ export function getTrainerPlan(config: TrainerConfig): SessionPlan {
     filterDesc: config.filterDesc,
     cardCount: getQuestionCount(config),
     bestKey: getTrainerBestKey(config),
-    lessonId: config.lessonId,
   };
 }
 
@@ -19,13 +19,28 @@ export function getTrainerTotalMs(run: TrainerRun): number {
   return Math.round(run.lastAnswerAtMs - START_DELAY_MS);
 }
 
-export function getTrainerProgress(run: TrainerRun): SessionProgress {
+/** A run completes its lesson if each of its cards is answered correctly at least once. */
+export function getCompletedLessonId(
+  { cardIds, lessonId }: TrainerConfig,
+  answers: readonly Answer[],
+): string | undefined {
+  const correctIds = answers.filter(answer => answer.correct).map(answer => answer.cardId);
+  return cardIds.every(cardId => correctIds.includes(cardId)) ? lessonId : undefined;
+}
+
+function getCompletion(run: TrainerRun, config: TrainerConfig): SessionCompletion {
+  return {
+    totalMs: getTrainerTotalMs(run),
+    bestCandidate: getTrainerBestCandidate(run.answers),
+    completedLessonId: getCompletedLessonId(config, run.answers),
+  };
+}
+
+export function getTrainerProgress(run: TrainerRun, config: TrainerConfig): SessionProgress {
   return {
     answers: run.answers,
     isPromptPending: run.phase === 'flashing',
-    completion:
-      run.phase === 'complete'
-        ? { totalMs: getTrainerTotalMs(run), bestCandidate: getTrainerBestCandidate(run.answers) }
-        : null,
+    completion: isFullyAnswered(run) ? getCompletion(run, config) : null,
+    isResultReady: run.phase === 'complete',
   };
 }

@@ -50,10 +50,15 @@ export function SessionSaverProvider({ children }: PropsWithChildren): ReactNode
   }, [queue, queryClient, hasUnsavedUpdates]);
 
   const showSaveFailure = useSaveFailureToast();
-  const handleFirstFailure = useEffectEvent(showSaveFailure);
+  const handleFailure = useEffectEvent(showSaveFailure);
   useEffect(() => {
-    if (hasUnsavedUpdates) handleFirstFailure();
+    if (hasUnsavedUpdates) handleFailure();
   }, [hasUnsavedUpdates]);
+
+  // Not part of start-up, so that a full disk does not keep the player from exporting.
+  useEffect(() => {
+    repository.abandonOpenSessions().catch(() => handleFailure());
+  }, [repository]);
 
   useOnAppInactive(() => void saver.saveQueuedUpdates());
 

@@ -9,14 +9,14 @@ import type { SessionPlan, SessionProgress } from '../../domain/sessions/session
 import { useKeepAwake } from '../useKeepAwake';
 import { type LeaveConfirmation, useLeaveConfirmation } from '../useLeaveConfirmation';
 import { useOnAppInactive } from '../useOnAppInactive';
-import { usePersonalBest } from './usePersonalBest';
+import { usePreviousBest } from './bestQueries';
 import { type SessionClock, useSessionClock } from './useSessionClock';
 import { useSessionRecording } from './useSessionRecording';
 
 interface SessionOptions {
   readonly plan: SessionPlan;
   readonly progress: SessionProgress;
-  /** Called once, when `progress.completion` is set and the screen may be replaced. */
+  /** Called once, when `progress.isResultReady` is true and the screen may be replaced. */
   readonly onFinish: (bestComparison: BestComparison) => void;
 }
 
@@ -29,7 +29,7 @@ export interface ActiveSession extends SessionClock {
 /** Provides what every timed mode shares: its clock, pausing, saving, abandoning and its best. */
 export function useSession({ plan, progress, onFinish }: SessionOptions): ActiveSession {
   const clock = useSessionClock();
-  const bestQuery = usePersonalBest(plan.bestKey);
+  const bestQuery = usePreviousBest(plan.bestKey);
   const previousBest = bestQuery.data ?? null;
   const isComplete = progress.completion !== null;
   const hasProgress = progress.hasUnrecordedProgress || progress.answers.length > 0;
@@ -45,8 +45,8 @@ export function useSession({ plan, progress, onFinish }: SessionOptions): Active
     onFinish(compareWithBest(candidate ?? null, previousBest));
   });
   useEffect(() => {
-    if (isComplete) handleCompletion();
-  }, [isComplete]);
+    if (progress.isResultReady) handleCompletion();
+  }, [progress.isResultReady]);
 
   return { ...clock, leaveConfirmation, previousBest };
 }

@@ -41,8 +41,8 @@ export function useSessionRecording(
       state: nextState,
       answers,
       recordedAnswerCount: recordedAnswerCountRef.current,
-      totalMs: completion?.totalMs ?? clock.getElapsedMs(),
-      bestCandidate: completion?.bestCandidate ?? null,
+      totalMs: clock.getElapsedMs(),
+      ...completion,
     };
     queue.enqueue(createSessionUpdate(snapshot, services.clock.getDate(), services.createId));
     recordedAnswerCountRef.current = answers.length;
@@ -59,11 +59,11 @@ export function useSessionRecording(
 
   useEffect(() => {
     // Timers do not run in the background, so a pause saves without the delay.
-    if (state === 'paused') startSave();
-    if (state === 'paused' || isPromptPending) return;
+    if (clock.isPaused) startSave();
+    if (clock.isPaused || isPromptPending) return;
     const timeoutId = setTimeout(() => startSave(), SAVE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [state, answers.length, isPromptPending]);
+  }, [state, answers.length, clock.isPaused, isPromptPending]);
 
   useEffect(() => () => handleUnmount(), []);
 }

@@ -9,7 +9,7 @@ import { AnswerSummaryHeader } from '../../components/results/AnswerSummaryHeade
 import { ResultLayout } from '../../components/results/ResultLayout';
 import { findSlowestArea } from '../../domain/board/areaTotals';
 import { sortWorstFirst, summarizeAnswers } from '../../domain/sessions/summarizeAnswers';
-import { createDrillConfig } from '../../domain/trainer/trainerSetup';
+import { createDrillConfig } from '../../domain/trainer/drillConfig';
 import type { ScreenProps } from '../../navigation/types';
 
 export function BoardResultScreen({ navigation, route }: ScreenProps<'BoardResult'>): ReactNode {

@@ -15,7 +15,7 @@ import { getCard, getCardIds } from '../../domain/cards/deck';
 import { getSimilarTorifuda, getTomofuda } from '../../domain/cards/relatedCards';
 import { useStartDrill } from '../../hooks/useStartDrill';
 import type { ScreenProps } from '../../navigation/types';
-import { CardFigures } from './components/CardFigures';
+import { CardMetrics } from './components/CardMetrics';
 
 const FACE_WIDTH = 150;
 
@@ -52,7 +52,7 @@ export function CardDetailScreen({ route }: ScreenProps<'CardDetail'>): ReactNod
         </ThemedText>
       </Section>
       <MnemonicSection card={card} />
-      <CardFigures cardId={card.id} />
+      <CardMetrics cardId={card.id} />
       <TomofudaSection card={card} />
       {similarCards.length > 0 && (
         <Section title={t('cardDetail.similarTorifuda')}>

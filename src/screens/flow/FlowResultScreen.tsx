@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MetricRow } from '../../components/figures/MetricRow';
-import { MISSING_VALUE, Quantity, Seconds } from '../../components/figures/Quantity';
-import { ValueRow } from '../../components/figures/ValueRow';
 import { Section } from '../../components/layout/Section';
+import { MetricRow } from '../../components/metrics/MetricRow';
+import { MISSING_VALUE, Quantity, Seconds } from '../../components/metrics/Quantity';
+import { ValueRow } from '../../components/metrics/ValueRow';
 import { AnswerList } from '../../components/results/AnswerList';
 import { describeBestComparison } from '../../components/results/describeBestComparison';
 import { ResultHeadline } from '../../components/results/ResultHeadline';
@@ -17,7 +17,7 @@ import {
 } from '../../domain/flow/flowResult';
 import { MIN_BEST_CARD_COUNT } from '../../domain/sessions/PersonalBest';
 import { formatClock } from '../../domain/time/formatDuration';
-import { createDrillConfig } from '../../domain/trainer/trainerSetup';
+import { createDrillConfig } from '../../domain/trainer/drillConfig';
 import type { ScreenProps } from '../../navigation/types';
 import { MilestoneNotice } from './components/MilestoneNotice';
 

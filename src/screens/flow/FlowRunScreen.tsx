@@ -37,9 +37,9 @@ export function FlowRunScreen({ navigation, route }: ScreenProps<'FlowRun'>): Re
   );
   useAnswerHaptics(run.answers);
 
-  const passCard = useCallback(
+  const advanceCard = useCallback(
     (correct: boolean, timestamp?: number) =>
-      dispatch({ type: 'cardPassed', correct, atMs: getElapsedMs(timestamp) }),
+      dispatch({ type: 'cardAnswered', correct, atMs: getElapsedMs(timestamp) }),
     [getElapsedMs],
   );
   const Controls = config.mode === 'say' ? SayControls : RevealControls;
@@ -49,7 +49,7 @@ export function FlowRunScreen({ navigation, route }: ScreenProps<'FlowRun'>): Re
       <View className="flex-1">
         {/* Mounted beneath the countdown, so that the first card is laid out before it appears. */}
         <View aria-hidden={run.phase !== 'running'} className="flex-1">
-          <Controls cardId={getItemAt(run.cards, run.cardIndex).cardId} onPass={passCard}>
+          <Controls cardId={getItemAt(run.cards, run.cardIndex).cardId} onAdvance={advanceCard}>
             <FlowClock
               clock={session}
               startedAtMs={run.startedAtMs}

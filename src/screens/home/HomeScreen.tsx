@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { PracticeTiles } from './components/PracticeTiles';
 import { RecordTiles } from './components/RecordTiles';
 import { StudyRows } from './components/StudyRows';
-import { TodayFigures } from './components/TodayFigures';
+import { TodayMetrics } from './components/TodayMetrics';
 import { TrainerPanel } from './components/TrainerPanel';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
@@ -30,7 +30,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         />
       </View>
       <ScrollContent>
-        <TodayFigures />
+        <TodayMetrics />
         <UnsavedNotice />
         <TrainerPanel onPress={() => navigation.navigate('TrainerSetup')} />
         <PracticeTiles />

@@ -6,7 +6,7 @@ import { AnswerList } from '../../components/results/AnswerList';
 import { AnswerSummaryHeader } from '../../components/results/AnswerSummaryHeader';
 import { ResultLayout } from '../../components/results/ResultLayout';
 import { sortWorstFirst, summarizeAnswers } from '../../domain/sessions/summarizeAnswers';
-import { createDrillConfig } from '../../domain/trainer/trainerSetup';
+import { createDrillConfig } from '../../domain/trainer/drillConfig';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ChangeResultScreen({ navigation, route }: ScreenProps<'ChangeResult'>): ReactNode {

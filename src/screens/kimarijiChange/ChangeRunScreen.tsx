@@ -6,12 +6,8 @@ import { CardFrame } from '../../components/cards/CardFrame';
 import { CardStage } from '../../components/cards/CardStage';
 import { SessionLayout } from '../../components/session/SessionLayout';
 import { getItemAt } from '../../domain/collections/getItemAt';
-import {
-  createChangeRun,
-  getChangePlan,
-  getChangeProgress,
-  reduceChangeRun,
-} from '../../domain/kimarijiChange/changeRun';
+import { createChangeRun, reduceChangeRun } from '../../domain/kimarijiChange/changeRun';
+import { getChangePlan, getChangeProgress } from '../../domain/kimarijiChange/changeSession';
 import { createChangeQuestions } from '../../domain/kimarijiChange/createChangeQuestions';
 import { useAnswerHaptics } from '../../hooks/session/useAnswerHaptics';
 import { usePromptShown } from '../../hooks/session/usePromptShown';

@@ -72,7 +72,7 @@ export function LayoutEditorScreen({ route }: ScreenProps<'LayoutEditor'>): Reac
       <View className="-mx-gutter">
         <LayoutBoard
           slots={slots}
-          selectedSlot={slotRequest?.refusal?.alternative ?? selectedSlot}
+          selectedSlot={slotRequest?.violation?.alternative ?? selectedSlot}
           duplicateIds={duplicateIds}
           onPressSlot={slot =>
             slotRequest ? draft.applyToSlot(slotRequest.operation, slot) : draft.selectSlot(slot)
@@ -90,7 +90,7 @@ export function LayoutEditorScreen({ route }: ScreenProps<'LayoutEditor'>): Reac
         />
       ) : (
         <>
-          <DuplicateNotices duplicates={duplicates} />
+          <DuplicateNotices draft={draft} duplicates={duplicates} />
           <SelectedSlot draft={draft} duplicateIds={duplicateIds} />
           {unassignedIds.length > 0 && (
             <MenuRow

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import type { BoardArea } from '../../domain/board/areas';
 import type { SlotEntry } from '../../domain/layouts/Layout';
 import {
-  findSlotRefusal,
+  findSlotLimitViolation,
   getTerritorySlots,
-  type SlotRefusal,
+  type SlotLimitViolation,
 } from '../../domain/layouts/layoutRules';
 import {
   addSlotCards,
@@ -14,6 +14,7 @@ import {
   groupSlotEntries,
   isSameSlot,
   moveSlotCard,
+  removeSlotCard,
   type Slot,
   type SlotAddress,
 } from '../../domain/layouts/slots';
@@ -30,7 +31,7 @@ export interface LayoutDraft {
   readonly isDirty: boolean;
   readonly selectedSlot: Slot | undefined;
   /** Set while the player is asked for a slot. */
-  readonly slotRequest: { operation: SlotOperation; refusal?: SlotRefusal } | null;
+  readonly slotRequest: { operation: SlotOperation; violation?: SlotLimitViolation } | null;
   readonly setSlots: (slots: readonly Slot[]) => void;
   readonly selectSlot: (address: SlotAddress) => void;
   readonly requestSlot: (operation: SlotOperation) => void;
@@ -78,8 +79,14 @@ export function useLayoutDraft(initialEntries: readonly SlotEntry[]): LayoutDraf
     cancelSlotRequest: () => setSlotRequest(null),
     applyToSlot,
     applyToNewSlot(operation, area) {
-      const refusal = findSlotRefusal(slots, area);
-      if (refusal) setSlotRequest({ operation, refusal });
+      const violation = findSlotLimitViolation(slots, area);
+      // Moving the only card of a slot frees that slot.
+      const remainingSlots =
+        operation.type === 'moveCard'
+          ? removeSlotCard(slots, operation.source, operation.cardId)
+          : slots;
+      if (violation && findSlotLimitViolation(remainingSlots, area))
+        setSlotRequest({ operation, violation });
       else applyToSlot(operation, getNewSlotAddress(slots, area));
     },
   };

@@ -39,7 +39,7 @@ export function MatchEditorScreen({ route }: ScreenProps<'MatchEditor'>): ReactN
   // The Match List, which opens this screen, has already loaded these.
   const { data: recentMatches = [] } = useMatches();
 
-  // After travelling west, a match that is already saved can be dated tomorrow.
+  // After a time zone change, a match that is already saved can be dated tomorrow.
   const latestDate = match && match.date > today ? match.date : today;
   const { control, getValues, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(createMatchFormSchema(latestDate)),

@@ -21,8 +21,8 @@ import { useSessionTimeout } from '../../hooks/session/useSessionTimeout';
 import { useRandom } from '../../hooks/useRandom';
 import type { ScreenProps } from '../../navigation/types';
 import { CardCounts } from './components/CardCounts';
-import { MatchAction } from './components/MatchAction';
-import { MatchPrompt } from './components/MatchPrompt';
+import { PracticeMatchAction } from './components/PracticeMatchAction';
+import { PracticeMatchPrompt } from './components/PracticeMatchPrompt';
 
 export function PracticeMatchScreen({
   navigation,
@@ -38,7 +38,11 @@ export function PracticeMatchScreen({
     plan: getPracticeMatchPlan(match),
     progress: getPracticeMatchProgress(match),
     onFinish: () =>
-      navigation.replace('PracticeReview', { setup, homeSlots, review: createMatchReview(match) }),
+      navigation.replace('PracticeMatchReview', {
+        setup,
+        homeSlots,
+        review: createMatchReview(match),
+      }),
   });
   const { getElapsedMs } = session;
 
@@ -71,10 +75,10 @@ export function PracticeMatchScreen({
           onMoveCard={moveCard}
         />
       }
-      prompt={<MatchPrompt match={match} clock={session} />}
+      prompt={<PracticeMatchPrompt match={match} clock={session} />}
       status={<CardCounts board={match.board} />}
       actions={
-        <MatchAction
+        <PracticeMatchAction
           match={match}
           onRead={() => dispatch({ type: 'readRequested', atMs: getElapsedMs() })}
           onSend={() => dispatch({ type: 'sendConfirmed', atMs: getElapsedMs() })}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import type { PracticeMode } from '../../domain/sessions/Session';
 import { useMatchTotals } from '../../hooks/matchQueries';
 import { useCardTotals } from '../../hooks/statisticsQueries';
 import { MatchesTab } from './components/MatchesTab';
@@ -17,6 +18,7 @@ export function StatsScreen(): ReactNode {
   const cardTotalsQuery = useCardTotals();
   const { data: overallMatchTotals = [] } = useMatchTotals('overall');
   const [selectedTab, setSelectedTab] = useState<(typeof TABS)[number]>();
+  const [selectedMode, setSelectedMode] = useState<PracticeMode>();
   const hasOnlyMatches = cardTotalsQuery.data?.length === 0 && overallMatchTotals.length > 0;
   const tab = selectedTab ?? (hasOnlyMatches ? 'matches' : 'overview');
 
@@ -35,7 +37,14 @@ export function StatsScreen(): ReactNode {
         <MatchesTab />
       ) : (
         <QueryContent query={cardTotalsQuery}>
-          {cardTotals => <PracticeTabs tab={tab} cardTotals={cardTotals} />}
+          {cardTotals => (
+            <PracticeTabs
+              tab={tab}
+              cardTotals={cardTotals}
+              selectedMode={selectedMode}
+              onSelectMode={setSelectedMode}
+            />
+          )}
         </QueryContent>
       )}
     </ScreenLayout>

@@ -10,7 +10,7 @@ import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { sortByCardOrder } from '../../domain/cards/customOrder';
 import { getCard } from '../../domain/cards/deck';
 import type { DailyReview } from '../../domain/study/dailyReview';
-import { createDrillConfig } from '../../domain/trainer/trainerSetup';
+import { createDrillConfig } from '../../domain/trainer/drillConfig';
 import { useDailyReview } from '../../hooks/studyQueries';
 import { useFormatDate } from '../../hooks/useFormatDate';
 import type { ScreenProps } from '../../navigation/types';

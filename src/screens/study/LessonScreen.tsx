@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/controls/ActionButton';
-import { Meter } from '../../components/figures/Meter';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Meter } from '../../components/metrics/Meter';
 import { ThemedText } from '../../components/ThemedText';
 import { getItemAt } from '../../domain/collections/getItemAt';
 import { createLessonConfig, LESSONS } from '../../domain/study/lessons';

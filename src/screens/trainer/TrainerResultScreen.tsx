@@ -1,24 +1,22 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuRow } from '../../components/controls/MenuRow';
-import { MetricRow } from '../../components/figures/MetricRow';
-import { Seconds } from '../../components/figures/Quantity';
 import { Section } from '../../components/layout/Section';
+import { MetricRow } from '../../components/metrics/MetricRow';
+import { Seconds } from '../../components/metrics/Quantity';
 import { AnswerList } from '../../components/results/AnswerList';
 import { describeBestComparison } from '../../components/results/describeBestComparison';
 import { ResultHeadline } from '../../components/results/ResultHeadline';
 import { ResultLayout } from '../../components/results/ResultLayout';
-import { joinKimariji } from '../../domain/cards/cardText';
 import { MIN_BEST_CARD_COUNT } from '../../domain/sessions/PersonalBest';
 import { sortWorstFirst, summarizeAnswers } from '../../domain/sessions/summarizeAnswers';
 import { findNextLesson } from '../../domain/study/lessons';
+import { createDrillConfig } from '../../domain/trainer/drillConfig';
 import {
   getTrainerBestCandidate,
   MIN_BEST_DISTINCT_CARD_COUNT,
 } from '../../domain/trainer/trainerBest';
-import { createDrillConfig } from '../../domain/trainer/trainerSetup';
+import { getCompletedLessonId } from '../../domain/trainer/trainerSession';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TrainerResultScreen({
@@ -28,7 +26,7 @@ export function TrainerResultScreen({
   const { t } = useTranslation();
   const { config, answers, totalMs, bestComparison } = route.params;
   const summary = summarizeAnswers(answers);
-  const nextLesson = findNextLesson(config.lessonId);
+  const nextLesson = findNextLesson(getCompletedLessonId(config, answers));
   const bestCandidate = getTrainerBestCandidate(answers);
   const caption = bestCandidate
     ? describeBestComparison(t, bestCandidate.valueMs, bestComparison.previousBestMs)
@@ -40,9 +38,18 @@ export function TrainerResultScreen({
   return (
     <ResultLayout
       onRepeat={() => navigation.replace('TrainerRun', config)}
+      nextAction={
+        nextLesson && {
+          label: t('lessons.next'),
+          onPress: () => navigation.replace('Lesson', { lessonNumber: nextLesson.number }),
+        }
+      }
       drill={{
         label: t('result.retryMissed'),
-        config: createDrillConfig(summary.missedCardIds, config.prompt),
+        config: {
+          ...createDrillConfig(summary.missedCardIds, config.prompt),
+          lessonId: config.lessonId,
+        },
       }}
     >
       <AnswerList
@@ -65,14 +72,6 @@ export function TrainerResultScreen({
                 { label: t('result.slowest'), durationMs: summary.slowestMs },
               ]}
             />
-            {nextLesson && (
-              <MenuRow
-                icon={BookOpen}
-                title={t('lessons.next')}
-                description={joinKimariji(nextLesson.cards)}
-                onPress={() => navigation.replace('Lesson', { lessonNumber: nextLesson.number })}
-              />
-            )}
             <Section title={t('result.worstFirst')} />
           </>
         }

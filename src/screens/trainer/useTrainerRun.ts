@@ -35,7 +35,7 @@ export function useTrainerRun({ navigation, route }: ScreenProps<'TrainerRun'>):
 
   const session = useSession({
     plan: getTrainerPlan(config),
-    progress: getTrainerProgress(run),
+    progress: getTrainerProgress(run, config),
     onFinish: bestComparison =>
       navigation.replace('TrainerResult', {
         config,

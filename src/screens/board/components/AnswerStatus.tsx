@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PanelHint } from '../../../components/board/PanelHint';
 import { ReadOutcome } from '../../../components/board/ReadOutcome';
-import { Seconds } from '../../../components/figures/Quantity';
+import { Seconds } from '../../../components/metrics/Quantity';
 import type { BoardAnswer } from '../../../domain/board/boardRun';
 import { getCard } from '../../../domain/cards/deck';
 

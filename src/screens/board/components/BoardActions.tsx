@@ -30,7 +30,7 @@ export function BoardActions({
   if (run.phase === 'feedback' && run.advanceAtMs === null) {
     return (
       <ActionButton
-        label={t(isLastRead(run) ? 'board.seeResult' : 'common.next')}
+        label={t(isLastRead(run) ? 'result.seeResult' : 'common.next')}
         onPress={advanceRun}
       />
     );

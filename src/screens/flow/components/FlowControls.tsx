@@ -9,17 +9,17 @@ import { getCard } from '../../../domain/cards/deck';
 
 interface Props {
   cardId: number;
-  onPass: (correct: boolean, timestamp?: number) => void;
+  onAdvance: (correct: boolean, timestamp?: number) => void;
   children: ReactNode;
 }
 
-export function RevealControls({ cardId, onPass, children }: Props): ReactNode {
+export function RevealControls({ cardId, onAdvance, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <TouchDownTarget
       isMultiTouch
       label={`${getCard(cardId).torifudaText}. ${t('flow.nextCard')}`}
-      onTouchDown={timestamp => onPass(true, timestamp)}
+      onTouchDown={timestamp => onAdvance(true, timestamp)}
       className="flex-1"
     >
       {children}
@@ -30,10 +30,10 @@ export function RevealControls({ cardId, onPass, children }: Props): ReactNode {
   );
 }
 
-export function SayControls({ onPass, children }: Props): ReactNode {
+export function SayControls({ onAdvance, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const markMissed = useCallback((timestamp?: number) => onPass(false, timestamp), [onPass]);
-  const markKnown = useCallback((timestamp?: number) => onPass(true, timestamp), [onPass]);
+  const markMissed = useCallback((timestamp?: number) => onAdvance(false, timestamp), [onAdvance]);
+  const markKnown = useCallback((timestamp?: number) => onAdvance(true, timestamp), [onAdvance]);
   return (
     <>
       {children}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Quantity } from '../../../components/figures/Quantity';
+import { Quantity } from '../../../components/metrics/Quantity';
 import { CountdownRing } from '../../../components/session/CountdownRing';
 import { ThemedText } from '../../../components/ThemedText';
 import { getFlowTotalMs } from '../../../domain/flow/flowResult';

@@ -51,7 +51,7 @@ export function StudyRows(): ReactNode {
         icon={Swords}
         title={t('modes.practiceMatch')}
         value={t('practice.level', { level: opponentLevel })}
-        onPress={() => navigation.navigate('PracticeSetup')}
+        onPress={() => navigation.navigate('PracticeMatchSetup')}
       />
     </Section>
   );

@@ -16,7 +16,7 @@ interface Props {
   onChoose: (kimariji: string, timestamp?: number) => void;
 }
 
-/** Always offers six kana, so that their number does not give away the card's full kimariji. */
+/** Always offers six kana, so that their number does not reveal the card's full kimariji. */
 export function KanaChoices({ question, isAnswered, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   return (

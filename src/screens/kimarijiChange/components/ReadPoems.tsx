@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { MISSING_VALUE } from '../../../components/figures/Quantity';
+import { MISSING_VALUE } from '../../../components/metrics/Quantity';
 import { ThemedText } from '../../../components/ThemedText';
 import type { Card } from '../../../domain/cards/Card';
 import { sortByCustomOrder } from '../../../domain/cards/customOrder';

@@ -7,7 +7,7 @@ import { ActionButton } from '../../../components/controls/ActionButton';
 import { SheetActions } from '../../../components/overlays/SheetActions';
 import { ThemedText } from '../../../components/ThemedText';
 import { getCard } from '../../../domain/cards/deck';
-import type { SlotRefusal } from '../../../domain/layouts/layoutRules';
+import type { SlotLimitViolation } from '../../../domain/layouts/layoutRules';
 import type { Slot } from '../../../domain/layouts/slots';
 import { formatSlot } from '../formatSlots';
 import type { SlotOperation } from '../useLayoutDraft';
@@ -25,26 +25,26 @@ function formatQuestion(t: TFunction, operation: SlotOperation): string {
 
 interface Props {
   operation: SlotOperation;
-  refusal?: SlotRefusal;
+  violation?: SlotLimitViolation;
   onUseSlot: (slot: Slot) => void;
   onCancel: () => void;
 }
 
-/** Stands under the board, not in a sheet, so that the board stays available for the answer. */
-export function SlotRequestPanel({ operation, refusal, onUseSlot, onCancel }: Props): ReactNode {
+/** Drawn under the board, not in a sheet, so that the board stays available for the answer. */
+export function SlotRequestPanel({ operation, violation, onUseSlot, onCancel }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View aria-live="polite" className="mt-4">
       <ThemedText role="heading" variant="rowTitle" className="mb-1">
-        {refusal ? t('layouts.slotLimitTitle') : formatQuestion(t, operation)}
+        {violation ? t('layouts.slotLimitTitle') : formatQuestion(t, operation)}
       </ThemedText>
-      {refusal ? (
+      {violation ? (
         <SheetActions
-          message={t(`layouts.slotLimits.${refusal.limit}`, {
-            slot: formatSlot(t, refusal.alternative),
+          message={t(`layouts.slotLimits.${violation.limit}`, {
+            slot: formatSlot(t, violation.alternative),
           })}
           confirmLabel={t('layouts.useSlot')}
-          onConfirm={() => onUseSlot(refusal.alternative)}
+          onConfirm={() => onUseSlot(violation.alternative)}
           onCancel={onCancel}
         />
       ) : (

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Metric } from '../../../components/figures/Metric';
-import { Quantity } from '../../../components/figures/Quantity';
+import { Metric } from '../../../components/metrics/Metric';
+import { Quantity } from '../../../components/metrics/Quantity';
 import { getWinLossRecord } from '../../../domain/matches/matchTotals';
 import { useMatchTotals } from '../../../hooks/matchQueries';
 import { formatSignedNumber } from '../formatSignedNumber';

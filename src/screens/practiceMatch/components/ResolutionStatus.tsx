@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { PanelHint } from '../../../components/board/PanelHint';
 import { ReadOutcome } from '../../../components/board/ReadOutcome';
-import { Seconds } from '../../../components/figures/Quantity';
+import { Seconds } from '../../../components/metrics/Quantity';
 import type { ReadRecord } from '../../../domain/practiceMatch/PracticeMatch';
 import { getTakeReactionMs } from '../../../domain/practiceMatch/reading';
 

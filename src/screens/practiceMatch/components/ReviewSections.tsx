@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CardLinkRow } from '../../../components/cards/CardLinkRow';
-import { Seconds } from '../../../components/figures/Quantity';
-import { ValueRow } from '../../../components/figures/ValueRow';
 import { Section } from '../../../components/layout/Section';
+import { Seconds } from '../../../components/metrics/Quantity';
+import { ValueRow } from '../../../components/metrics/ValueRow';
 import { ThemedText } from '../../../components/ThemedText';
 import { sortByCustomOrder } from '../../../domain/cards/customOrder';
 import { getCard } from '../../../domain/cards/deck';

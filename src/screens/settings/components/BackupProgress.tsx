@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Meter } from '../../../components/figures/Meter';
+import { Meter } from '../../../components/metrics/Meter';
 import { ThemedText } from '../../../components/ThemedText';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 

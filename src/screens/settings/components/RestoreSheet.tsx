@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton } from '../../../components/controls/ActionButton';
-import { ValueRow } from '../../../components/figures/ValueRow';
+import { ValueRow } from '../../../components/metrics/ValueRow';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { SheetActions } from '../../../components/overlays/SheetActions';
 import { ThemedText } from '../../../components/ThemedText';

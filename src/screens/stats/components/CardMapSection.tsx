@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { CardLinkRow } from '../../../components/cards/CardLinkRow';
 import { MenuRow } from '../../../components/controls/MenuRow';
-import { TotalsCells } from '../../../components/figures/TotalsCells';
 import { Section } from '../../../components/layout/Section';
+import { TotalsCells } from '../../../components/metrics/TotalsCells';
 import { ThemedText } from '../../../components/ThemedText';
 import { CARD_STATUSES, type CardStatistics } from '../../../domain/statistics/cardStatistics';
 import { useStartDrill } from '../../../hooks/useStartDrill';

@@ -4,7 +4,7 @@ import { FlatList, View } from 'react-native';
 
 import { CardLinkRow } from '../../../components/cards/CardLinkRow';
 import { SegmentedField } from '../../../components/controls/SegmentedField';
-import { TotalsCells, TotalsHeader } from '../../../components/figures/TotalsCells';
+import { TotalsCells, TotalsHeader } from '../../../components/metrics/TotalsCells';
 import {
   type CardSort,
   type CardStatistics,

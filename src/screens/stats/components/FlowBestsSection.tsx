@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Quantity } from '../../../components/figures/Quantity';
-import { ValueRow } from '../../../components/figures/ValueRow';
 import { Section } from '../../../components/layout/Section';
+import { Quantity } from '../../../components/metrics/Quantity';
+import { ValueRow } from '../../../components/metrics/ValueRow';
 import type { FlowBest } from '../../../domain/flow/flowSession';
 import { formatClock } from '../../../domain/time/formatDuration';
 

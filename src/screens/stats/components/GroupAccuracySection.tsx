@@ -5,9 +5,9 @@ import { Pressable } from 'react-native';
 
 import { formatSoundGroup } from '../../../components/cards/formatSoundGroup';
 import { ROW_CLASS } from '../../../components/controls/RowText';
-import { Meter } from '../../../components/figures/Meter';
-import { formatAccuracy } from '../../../components/figures/TotalsCells';
 import { Section } from '../../../components/layout/Section';
+import { formatAccuracy } from '../../../components/metrics/formatAccuracy';
+import { Meter } from '../../../components/metrics/Meter';
 import { ThemedText } from '../../../components/ThemedText';
 import { SOUND_GROUP_KANA } from '../../../domain/cards/Card';
 import { getGroupCards } from '../../../domain/cards/customOrder';

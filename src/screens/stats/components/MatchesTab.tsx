@@ -5,9 +5,9 @@ import { FlatList } from 'react-native';
 
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryContent } from '../../../components/feedback/QueryContent';
-import { Meter } from '../../../components/figures/Meter';
-import { ValueRow } from '../../../components/figures/ValueRow';
 import { Section } from '../../../components/layout/Section';
+import { Meter } from '../../../components/metrics/Meter';
+import { ValueRow } from '../../../components/metrics/ValueRow';
 import { ThemedText } from '../../../components/ThemedText';
 import { getWinLossRecord } from '../../../domain/matches/matchTotals';
 import { useMatchTotals } from '../../../hooks/matchQueries';

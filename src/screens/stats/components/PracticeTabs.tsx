@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Metric } from '../../../components/figures/Metric';
-import { Quantity } from '../../../components/figures/Quantity';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
+import { Metric } from '../../../components/metrics/Metric';
+import { Quantity } from '../../../components/metrics/Quantity';
 import type { PracticeMode } from '../../../domain/sessions/Session';
 import { getCardStatistics, getLatestMode } from '../../../domain/statistics/cardStatistics';
 import { type CardTotals, sumTotals } from '../../../domain/statistics/totals';
@@ -21,14 +21,16 @@ import { TrendSection } from './TrendSection';
 interface Props {
   tab: 'overview' | 'cards';
   cardTotals: readonly CardTotals[];
+  /** `undefined` until the player chooses a mode. */
+  selectedMode: PracticeMode | undefined;
+  onSelectMode: (mode: PracticeMode) => void;
 }
 
 /** The two tabs that share the practice mode selector. */
-export function PracticeTabs({ tab, cardTotals }: Props): ReactNode {
+export function PracticeTabs({ tab, cardTotals, selectedMode, onSelectMode }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: flowBests = [] } = useFlowBests();
-  const [selectedMode, setSelectedMode] = useState<PracticeMode>();
 
   if (cardTotals.length === 0 && flowBests.length === 0) {
     return (
@@ -53,7 +55,7 @@ export function PracticeTabs({ tab, cardTotals }: Props): ReactNode {
           value={sumTotals(cardTotals).attemptCount.toLocaleString('en')}
         />
       </Metric>
-      <ModeSelector mode={mode} cardTotals={cardTotals} onChange={setSelectedMode} />
+      <ModeSelector mode={mode} cardTotals={cardTotals} onChange={onSelectMode} />
     </View>
   );
 

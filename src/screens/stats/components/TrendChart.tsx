@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Seconds } from '../../../components/figures/Quantity';
+import { Seconds } from '../../../components/metrics/Quantity';
 import { ThemedText } from '../../../components/ThemedText';
 import { getItemAt } from '../../../domain/collections/getItemAt';
 import type { Trend } from '../../../domain/statistics/trend';

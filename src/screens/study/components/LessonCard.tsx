@@ -6,7 +6,7 @@ import { CardFace } from '../../../components/cards/CardFace';
 import { KimarijiHeading } from '../../../components/cards/KimarijiHeading';
 import { MnemonicSection } from '../../../components/cards/MnemonicSection';
 import { TomofudaSection } from '../../../components/cards/TomofudaSection';
-import { Metric } from '../../../components/figures/Metric';
+import { Metric } from '../../../components/metrics/Metric';
 import { ThemedText } from '../../../components/ThemedText';
 import type { Card } from '../../../domain/cards/Card';
 import { getTorifudaOpening, getTorifudaOpeningRomaji } from '../../../domain/cards/cardText';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { KimarijiText } from '../../../components/cards/KimarijiText';
-import { Seconds } from '../../../components/figures/Quantity';
+import { Seconds } from '../../../components/metrics/Quantity';
 import { LiveTimer } from '../../../components/session/LiveTimer';
 import { ThemedIcon } from '../../../components/ThemedIcon';
 import { ThemedText } from '../../../components/ThemedText';

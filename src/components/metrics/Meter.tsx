@@ -15,7 +15,7 @@ interface Props {
   className?: string;
 }
 
-/** A thin bar. Hidden from screen readers, because its figure always stands beside it as text. */
+/** A thin bar. Hidden from screen readers, because its value is always shown beside it as text. */
 export function Meter({ ratio, tone = 'primary', className }: Props): ReactNode {
   return (
     <View aria-hidden className={clsx('h-1 overflow-hidden rounded-full bg-muted', className)}>

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Metric } from '../../../components/figures/Metric';
-import { MISSING_VALUE, Quantity, Seconds } from '../../../components/figures/Quantity';
+import { Metric } from '../../../components/metrics/Metric';
+import { MISSING_VALUE, Quantity, Seconds } from '../../../components/metrics/Quantity';
 import { useHomeCounters } from '../../../hooks/statisticsQueries';
 
-export function TodayFigures(): ReactNode {
+export function TodayMetrics(): ReactNode {
   const { t } = useTranslation();
   const { data: counters } = useHomeCounters();
   return (

@@ -2,20 +2,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AreaResults } from '../../components/board/AreaResults';
-import { MetricRow } from '../../components/figures/MetricRow';
-import { Quantity } from '../../components/figures/Quantity';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { MetricRow } from '../../components/metrics/MetricRow';
+import { Quantity } from '../../components/metrics/Quantity';
 import { ResultHeadline } from '../../components/results/ResultHeadline';
 import { ResultLayout } from '../../components/results/ResultLayout';
 import { summarizeAnswers } from '../../domain/sessions/summarizeAnswers';
-import { createDrillConfig } from '../../domain/trainer/trainerSetup';
+import { createDrillConfig } from '../../domain/trainer/drillConfig';
 import type { ScreenProps } from '../../navigation/types';
 import { FoulsSection, KimarijiLengthSection, LostCardsSection } from './components/ReviewSections';
 
-export function PracticeReviewScreen({
+export function PracticeMatchReviewScreen({
   navigation,
   route,
-}: ScreenProps<'PracticeReview'>): ReactNode {
+}: ScreenProps<'PracticeMatchReview'>): ReactNode {
   const { t } = useTranslation();
   const { review, ...matchParams } = route.params;
   const { result, cardDiff, contestedReads, fouls } = review;

@@ -3,19 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isWeak } from '../../domain/statistics/getWeakCardIds';
-import { getAccuracy, getAverageReactionMs, type Totals } from '../../domain/statistics/totals';
+import { getAverageReactionMs, type Totals } from '../../domain/statistics/totals';
 import { ThemedText } from '../ThemedText';
-import { MISSING_VALUE, Seconds } from './Quantity';
+import { formatAccuracy } from './formatAccuracy';
+import { Seconds } from './Quantity';
 
 const COUNT_CELL_CLASS = 'min-w-14 text-right';
-
-export function formatAccuracy(totals: Totals): string {
-  const accuracy = getAccuracy(totals);
-  // Rounds down, so that a weak card never shows 70% and a missed one never 100%.
-  return accuracy === null
-    ? MISSING_VALUE
-    : `${Math.floor((100 * totals.correctCount) / totals.attemptCount)}%`;
-}
 
 export function TotalsHeader(): ReactNode {
   const { t } = useTranslation();

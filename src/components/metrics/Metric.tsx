@@ -7,7 +7,7 @@ import { ThemedText } from '../ThemedText';
 interface Props {
   label: string;
   className?: string;
-  /** The figure. */
+  /** The metric. */
   children: ReactNode;
 }
 

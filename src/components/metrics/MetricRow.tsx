@@ -7,7 +7,7 @@ import { Quantity, Seconds } from './Quantity';
 export type MetricItem =
   { label: string; value: string } | { label: string; durationMs: number | null };
 
-/** A line of labelled figures between two hairlines. It wraps at large text sizes. */
+/** A line of labelled metrics between two hairlines. It wraps at large text sizes. */
 export function MetricRow({ metrics }: { metrics: readonly MetricItem[] }): ReactNode {
   return (
     <View className="mt-4 flex-row flex-wrap gap-3 border-y border-divider py-3.5">

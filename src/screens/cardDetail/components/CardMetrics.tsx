@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { ROW_CLASS } from '../../../components/controls/RowText';
 import { QueryContent } from '../../../components/feedback/QueryContent';
-import { TotalsCells, TotalsHeader } from '../../../components/figures/TotalsCells';
 import { Section } from '../../../components/layout/Section';
+import { TotalsCells, TotalsHeader } from '../../../components/metrics/TotalsCells';
 import { ThemedText } from '../../../components/ThemedText';
 import { PRACTICE_MODES } from '../../../domain/sessions/Session';
 import type { CardTotals } from '../../../domain/statistics/totals';
@@ -29,7 +29,7 @@ function ModeTable({ modeTotals }: { modeTotals: readonly CardTotals[] }): React
   );
 }
 
-export function CardFigures({ cardId }: { cardId: number }): ReactNode {
+export function CardMetrics({ cardId }: { cardId: number }): ReactNode {
   const { t } = useTranslation();
   return (
     <Section title={t('cardDetail.figures')}>

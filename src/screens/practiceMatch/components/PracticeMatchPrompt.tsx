@@ -16,7 +16,7 @@ interface Props {
   clock: SessionClock;
 }
 
-export function MatchPrompt({ match, clock }: Props): ReactNode {
+export function PracticeMatchPrompt({ match, clock }: Props): ReactNode {
   const { t } = useTranslation();
 
   if (match.phase === 'memorising') {

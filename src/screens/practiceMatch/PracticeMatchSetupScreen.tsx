@@ -7,7 +7,9 @@ import { getMedianReactionMs, OPPONENT_LEVELS } from '../../domain/practiceMatch
 import { useSetup } from '../../hooks/useSettings';
 import type { ScreenProps } from '../../navigation/types';
 
-export function PracticeSetupScreen({ navigation }: ScreenProps<'PracticeSetup'>): ReactNode {
+export function PracticeMatchSetupScreen({
+  navigation,
+}: ScreenProps<'PracticeMatchSetup'>): ReactNode {
   const { t } = useTranslation();
   const [setup, updateSetup] = useSetup('practiceMatchSetup');
   return (

@@ -17,7 +17,7 @@ interface QuantityProps extends TextOptions {
   unit?: string;
 }
 
-/** A figure with its unit in smaller, quieter type. */
+/** A value with its unit in smaller, muted type. */
 export function Quantity({ value, unit, variant = 'rowTitle', color }: QuantityProps): ReactNode {
   return (
     <View className="flex-row items-baseline gap-0.5">

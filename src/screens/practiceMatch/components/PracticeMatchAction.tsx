@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** The button that the match waits for or, while it needs none, the outcome of the read. */
-export function MatchAction({ match, onRead, onSend }: Props): ReactNode {
+export function PracticeMatchAction({ match, onRead, onSend }: Props): ReactNode {
   const { t } = useTranslation();
   const record = match.records[match.readIndex];
   if (match.phase === 'memorising')
