@@ -22,7 +22,7 @@ for (const platform of ['android', 'ios']) {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import type { Card } from '../../domain/cards/Card';
 import { getTorifudaOpening } from '../../domain/cards/cardText';
 import { MAX_MNEMONIC_LENGTH, mnemonicTextSchema } from '../../domain/study/studyRecords';
 import { useSaveMnemonic } from '../../hooks/studyQueries';
+import { createFormResolver } from '../forms/createFormResolver';
 import { TextField } from '../forms/TextField';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { SheetActions } from '../overlays/SheetActions';
@@ -26,7 +26,7 @@ export function MnemonicSheet({ card, initialText, onClose }: Props): ReactNode 
   const { t } = useTranslation();
   const saveMnemonic = useSaveMnemonic(card.id);
   const { control, handleSubmit, formState } = useForm({
-    resolver: standardSchemaResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { text: initialText },
   });
   const submitForm = handleSubmit(({ text }) => saveMnemonic.mutate(text, { onSuccess: onClose }));

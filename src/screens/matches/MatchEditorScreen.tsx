@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/controls/ActionButton';
 import { IconButton } from '../../components/controls/IconButton';
+import { createFormResolver } from '../../components/forms/createFormResolver';
 import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ConfirmationSheet } from '../../components/overlays/ConfirmationSheet';
@@ -42,7 +42,7 @@ export function MatchEditorScreen({ route }: ScreenProps<'MatchEditor'>): ReactN
   // After a time zone change, a match that is already saved can be dated tomorrow.
   const latestDate = match && match.date > today ? match.date : today;
   const { control, getValues, handleSubmit, formState } = useForm({
-    resolver: standardSchemaResolver(createMatchFormSchema(latestDate)),
+    resolver: createFormResolver(createMatchFormSchema(latestDate)),
     defaultValues: createFormValues(match ?? createNewMatchContent(today, recentMatches)),
   });
   const submitForm = handleSubmit(content => saveMatch.mutate(content), reportOverlap);

@@ -1,9 +1,9 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
+import { createFormResolver } from '../../../components/forms/createFormResolver';
 import { TextField } from '../../../components/forms/TextField';
 import { SheetActions } from '../../../components/overlays/SheetActions';
 import { layoutNameSchema, MAX_LAYOUT_NAME_LENGTH } from '../../../domain/layouts/layoutName';
@@ -28,7 +28,7 @@ export function LayoutNameForm({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver: standardSchemaResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { name: initialName },
   });
   const submitForm = handleSubmit(({ name }) => onSubmit(name));
