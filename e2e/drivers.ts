@@ -65,7 +65,7 @@ function findDecidedCard({ page, t }: AppDriver) {
   }));
   // One evaluation, because the opponent can remove a card between two.
   return page.evaluate(pageCards => {
-    const label = document.querySelector('[role=img][aria-live]')?.ariaLabel;
+    const label = document.querySelector('[role=img][aria-label]')?.ariaLabel;
     const candidates = pageCards
       .filter(card => label && card.readingLabel.startsWith(label))
       .flatMap(card => document.querySelector(`[aria-label^="${card.torifudaText}"]`) ?? []);

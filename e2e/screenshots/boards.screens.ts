@@ -1,3 +1,5 @@
+import memoize from 'lodash-es/memoize';
+
 import { getBoardCards, playPracticeMatch, waitForCorrectTarget } from '../drivers';
 import { test } from './fixtures';
 
@@ -87,7 +89,7 @@ test('Practice Match', async ({ app, captureScreen }) => {
   await captureScreen('landscape-practice-memorise');
   await app.press(t('common.start'));
   await playPracticeMatch(app, {
-    onState: stateName => captureScreen(`landscape-practice-${stateName}`),
+    onState: memoize(stateName => captureScreen(`landscape-practice-${stateName}`)),
   });
   await app.rotateViewport();
   await captureScreen('practice-review');

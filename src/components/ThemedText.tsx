@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 const VARIANT_CLASSES = {
   metricLarge: 'font-sans-bold text-metric-large',
@@ -17,7 +17,7 @@ const VARIANT_CLASSES = {
   verseSmall: 'font-verse text-paragraph',
 };
 
-const COLOR_CLASSES = {
+export const TEXT_COLOR_CLASSES = {
   foreground: 'text-foreground',
   mutedForeground: 'text-muted-foreground',
   background: 'text-background',
@@ -30,14 +30,16 @@ const COLOR_CLASSES = {
   cardDestructive: 'text-card-destructive',
 };
 
-export type TextColor = keyof typeof COLOR_CLASSES;
+export type TextColor = keyof typeof TEXT_COLOR_CLASSES;
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 export const MAX_FONT_SCALE = 1.6;
-export const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 
-/** Android otherwise pads text by the font's tallest glyph, which misaligns Japanese fonts. */
-export const NO_FONT_PADDING: TextStyle = { includeFontPadding: false };
+export const textStyles = StyleSheet.create({
+  // Android otherwise pads text by the font's tallest glyph, which misaligns Japanese fonts.
+  unpadded: { includeFontPadding: false },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -60,8 +62,8 @@ export function ThemedText({
     <Text
       accessibilityLiveRegion={isLive ? 'polite' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
-      style={[NO_FONT_PADDING, isTabular && TABULAR_FIGURES, style]}
+      className={clsx(VARIANT_CLASSES[variant], TEXT_COLOR_CLASSES[color], className)}
+      style={[textStyles.unpadded, isTabular && textStyles.tabular, style]}
       {...textProps}
     />
   );

@@ -304,7 +304,6 @@ export const en = {
       own: 'Your side',
       opponent: 'Opponent',
     },
-    cardLabel: '{{text}}. {{area}}, card {{number}}',
     faceDown: 'Face-down card',
     moveInward: 'Move towards the centre',
     moveOutward: 'Move towards the edge',
@@ -348,6 +347,7 @@ export const en = {
     blindIntro: 'Memorise the board, then find each card while it lies face down.',
     reading: 'Reading: {{text}}',
     wasPresent: 'It was on the board',
+    cardNumber: 'card {{number}}',
   },
   stepper: {
     decrease: 'Decrease {{label}}',

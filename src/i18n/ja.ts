@@ -298,7 +298,6 @@ export const ja: Translation<typeof en> = {
       own: '自陣',
       opponent: '敵陣',
     },
-    cardLabel: '{{text}}。{{area}}、外から{{number}}枚目',
     faceDown: '裏向きの札',
     moveInward: '内側へ移動',
     moveOutward: '外側へ移動',
@@ -342,6 +341,7 @@ export const ja: Translation<typeof en> = {
     blindIntro: '配置を覚えてから、裏向きの札の場所を当てます。',
     reading: '読み：{{text}}',
     wasPresent: '場にありました',
+    cardNumber: '外から{{number}}枚目',
   },
   stepper: {
     decrease: '{{label}}を減らす',

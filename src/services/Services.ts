@@ -11,7 +11,7 @@ export interface Clock {
   getDate: () => Date;
 }
 
-export interface Haptics {
+interface Haptics {
   playCorrect: () => void;
   playMiss: () => void;
 }

@@ -21,6 +21,8 @@ export function createMatchStore(database: Database): MatchStore {
       fetchRecords(
         database,
         matchesTable,
+        // Always true, but without it SQLite sorts the whole table instead of using the index.
+        Q.where('date', Q.gt('')),
         Q.sortBy('date', Q.desc),
         Q.sortBy('round', Q.desc),
         Q.sortBy('created_at_iso', Q.desc),

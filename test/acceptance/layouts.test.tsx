@@ -50,9 +50,7 @@ it('moves a card to the slot that is tapped next', async () => {
   await press('Move たま to another slot');
   await press(/Lower right, slot 1:/, 'radio');
 
-  expect(screen.getByRole('radio', { name: /たま/ })).toHaveAccessibleName(
-    /Lower right, slot 1:/,
-  );
+  expect(screen.getByRole('radio', { name: /たま/ })).toHaveAccessibleName(/Lower right, slot 1:/);
 });
 
 it('lists a removed card as without a home position', async () => {

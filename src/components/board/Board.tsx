@@ -11,13 +11,13 @@ import type { CardAppearance } from '../../domain/board/cardAppearance';
 import { type Size, useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { BoardCardView, type TouchCardHandler } from './BoardCardView';
 import { useBoardAccessibility } from './useBoardAccessibility';
-import { type MoveCardHandler, useCardDrag } from './useCardDrag';
+import { type MovableCards, type MoveCardHandler, useCardDrag } from './useCardDrag';
 
 /** Both handlers must keep their identity, or every render re-renders all cards. */
 interface Props {
   cards: BoardCards;
   getAppearance: (cardId: number) => CardAppearance;
-  movableCards: 'all' | 'own' | 'none';
+  movableCards: MovableCards;
   showsKimariji?: boolean;
   onTouchCard: TouchCardHandler;
   onMoveCard: MoveCardHandler;
@@ -47,8 +47,7 @@ function SizedBoard({
   const { gesture, dragState } = useCardDrag({
     cards,
     geometry,
-    isEnabled: movableCards !== 'none',
-    isOwnOnly: movableCards === 'own',
+    movableCards,
     onMoveCard,
   });
 

@@ -10,8 +10,6 @@ import { Torifuda } from '../cards/Torifuda';
 import { ThemedIcon } from '../ThemedIcon';
 import { ThemedText } from '../ThemedText';
 
-const INVERTED_STYLE = { transform: [{ rotate: '180deg' }] };
-
 const MARK_CLASSES: Record<CardMark, string> = {
   raised: '-inset-0.5 border-[3px] border-primary',
   wrong: '-inset-0.5 border-[3px] border-destructive',
@@ -64,9 +62,7 @@ export function BoardCardFace({
   if (isFaceDown) return <CardFrame width={width} />;
   return (
     <>
-      <View style={isInverted && INVERTED_STYLE}>
-        <Torifuda card={card} width={width} />
-      </View>
+      <Torifuda card={card} width={width} isInverted={isInverted} />
       {showsKimariji && <KimarijiOverlay card={card} width={width} isInverted={isInverted} />}
       {mark && <View className={clsx('absolute rounded', MARK_CLASSES[mark])} />}
       {mark === 'wrong' && (

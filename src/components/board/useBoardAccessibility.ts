@@ -40,17 +40,17 @@ export function useBoardAccessibility(): BoardAccessibility {
   const { t } = useTranslation();
   return useMemo(() => {
     const getAreaName = memoize((card: BoardCard) => formatFullArea(t, card), getAreaKey);
+    const getIndexName = memoize((index: number) => t('board.cardNumber', { number: index + 1 }));
+    const faceDownName = t('board.faceDown');
     const moveActions = {
       own: createMoveActions(t, 'own'),
       opponent: createMoveActions(t, 'opponent'),
     };
     return {
-      getLabel: (card, isFaceDown) =>
-        t('board.cardLabel', {
-          text: isFaceDown ? t('board.faceDown') : getCard(card.cardId).torifudaText,
-          area: getAreaName(card),
-          number: card.index + 1,
-        }),
+      getLabel(card, isFaceDown) {
+        const faceName = isFaceDown ? faceDownName : getCard(card.cardId).torifudaText;
+        return `${faceName}. ${getAreaName(card)}, ${getIndexName(card.index)}`;
+      },
       getMoveActions: card => moveActions[getTerritory(card.zone)],
     };
   }, [t]);

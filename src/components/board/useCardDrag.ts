@@ -13,6 +13,8 @@ import {
 
 const MIN_DRAG_DISTANCE = 4;
 
+export type MovableCards = 'all' | 'own' | 'none';
+
 export type MoveCardHandler = (cardId: number, position: BoardPosition) => void;
 
 /** The card being dragged and the finger's position on the board. */
@@ -25,8 +27,7 @@ export type DragState = SharedValue<Drag | null>;
 interface Options {
   readonly cards: BoardCards;
   readonly geometry: BoardGeometry;
-  readonly isEnabled: boolean;
-  readonly isOwnOnly: boolean;
+  readonly movableCards: MovableCards;
   readonly onMoveCard: MoveCardHandler;
 }
 
@@ -34,7 +35,7 @@ interface Options {
  * One gesture for the whole board, on the UI thread. It calls `onMoveCard` only when the drop
  * position changes, and with the original position wherever a drop would be invalid.
  */
-export function useCardDrag({ cards, geometry, isEnabled, isOwnOnly, onMoveCard }: Options): {
+export function useCardDrag({ cards, geometry, movableCards, onMoveCard }: Options): {
   gesture: PanGesture;
   dragState: DragState;
 } {
@@ -44,13 +45,13 @@ export function useCardDrag({ cards, geometry, isEnabled, isOwnOnly, onMoveCard 
 
   const gesture = usePanGesture({
     testID: 'cardDrag',
-    enabled: isEnabled,
     minDistance: MIN_DRAG_DISTANCE,
     maxPointers: 1,
     onBegin: ({ x, y }) => {
       'worklet';
       const card = findCardAt(geometry, cards, { x, y });
-      const isMovable = card && (!isOwnOnly || getTerritory(card.zone) === 'own');
+      const isMovable =
+        card && (movableCards === 'all' || movableCards === getTerritory(card.zone));
       touchedCard.set(isMovable ? card : null);
       dropPosition.set(null);
     },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,10 +10,16 @@ interface Props {
   card: Card;
   face: 'torifuda' | 'upperVerse';
   width: number;
+  isInverted?: boolean;
 }
 
 /** A card whose printed text screen readers announce. */
-export function CardFace({ card, face, width }: Props): ReactNode {
+export const CardFace = memo(function CardFace({
+  card,
+  face,
+  width,
+  isInverted,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const isTorifuda = face === 'torifuda';
   const label = isTorifuda
@@ -21,7 +27,11 @@ export function CardFace({ card, face, width }: Props): ReactNode {
     : t('cards.yomifudaLabel', { text: card.upperVerse });
   return (
     <View accessible role="img" aria-label={label}>
-      {isTorifuda ? <Torifuda card={card} width={width} /> : <Yomifuda card={card} width={width} />}
+      {isTorifuda ? (
+        <Torifuda card={card} width={width} isInverted={isInverted} />
+      ) : (
+        <Yomifuda card={card} width={width} />
+      )}
     </View>
   );
-}
+});

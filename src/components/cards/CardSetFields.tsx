@@ -12,6 +12,7 @@ import { SwitchRow } from '../controls/SwitchRow';
 import { Notice } from '../feedback/Notice';
 import { Section } from '../layout/Section';
 import { KimarijiLengthChips, SoundGroupChips } from './CardFilterChips';
+import { formatSoundGroup } from './formatSoundGroup';
 
 interface Props {
   filter: CardFilter;
@@ -25,6 +26,8 @@ export function CardSetFields({ filter, cardIds, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { openPicker } = useCardPicker();
   const isFromPicker = filter.cardIds !== undefined;
+  // The chip of a remembered group can be scrolled out of view.
+  const groupSuffix = filter.soundGroup ? ` · ${formatSoundGroup(t, filter.soundGroup)}` : '';
 
   function updateFilter(changes: CardFilter): void {
     onChange({ ...filter, ...changes, cardIds: undefined });
@@ -52,7 +55,7 @@ export function CardSetFields({ filter, cardIds, onChange }: Props): ReactNode {
           />
         </ChipRow>
       </Section>
-      <Section title={t('cards.soundGroup')}>
+      <Section title={t('cards.soundGroup') + groupSuffix}>
         <ChipRow>
           <FilterChip
             label={t('common.all')}

@@ -12,11 +12,12 @@ const FONT_SIZE = 0.235;
 interface Props {
   card: Card;
   width: number;
+  isInverted?: boolean;
 }
 
-export const Torifuda = memo(function Torifuda({ card, width }: Props): ReactNode {
+export const Torifuda = memo(function Torifuda({ card, width, isInverted }: Props): ReactNode {
   return (
-    <CardFrame width={width}>
+    <CardFrame width={width} isInverted={isInverted}>
       {getTorifudaColumns(card).map((text, columnIndex) => {
         // The third column of card 21 has six kana.
         const lineHeight = (width * COLUMN_HEIGHT) / Math.max(text.length, TORIFUDA_COLUMN_LENGTH);

@@ -1,10 +1,33 @@
+import memoize from 'lodash-es/memoize';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 
-import { type TextColor, ThemedText } from '../ThemedText';
+import { FONT_FAMILIES } from '../../theme/tokens';
+import { TEXT_COLOR_CLASSES, type TextColor } from '../ThemedText';
 
 /** The verse font's own line height, in em. */
 const FONT_LINE_HEIGHT = 1.448;
+
+/** Cached, because the 150 columns of a board share one size. */
+const getStyles = memoize(
+  (fontSize: number, lineHeight: number) => {
+    // iOS takes all of a tighter line height from above the glyphs, which clips the first kana.
+    const offset =
+      Platform.OS === 'ios' ? Math.max(fontSize * FONT_LINE_HEIGHT - lineHeight, 0) / 2 : 0;
+    return StyleSheet.create({
+      column: {
+        fontFamily: FONT_FAMILIES.verse,
+        fontSize,
+        lineHeight,
+        textAlign: 'center' as const,
+        includeFontPadding: false,
+        paddingTop: offset,
+        marginBottom: -offset,
+      },
+    });
+  },
+  (fontSize, lineHeight) => `${fontSize}/${lineHeight}`,
+);
 
 interface Props {
   text: string;
@@ -20,18 +43,13 @@ export function VerticalText({
   lineHeight,
   color = 'cardForeground',
 }: Props): ReactNode {
-  // iOS takes all of a tighter line height from above the glyphs, which clips the first kana.
-  const offset =
-    Platform.OS === 'ios' ? Math.max(fontSize * FONT_LINE_HEIGHT - lineHeight, 0) / 2 : 0;
   return (
-    <ThemedText
-      variant="verse"
-      color={color}
+    <Text
       allowFontScaling={false}
-      className="text-center"
-      style={{ fontSize, lineHeight, paddingTop: offset, marginBottom: -offset }}
+      className={TEXT_COLOR_CLASSES[color]}
+      style={getStyles(fontSize, lineHeight).column}
     >
       {Array.from(text).join('\n')}
-    </ThemedText>
+    </Text>
   );
 }

@@ -3,7 +3,7 @@ import { type ReactNode, type Ref, use } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { ColorSchemeContext, useColors } from '../../theme/ColorSchemeContext';
-import { MAX_FONT_SCALE, NO_FONT_PADDING } from '../ThemedText';
+import { MAX_FONT_SCALE, textStyles } from '../ThemedText';
 
 /** `maxLength` is omitted because it cuts Japanese text during composition. */
 export interface ThemedTextInputProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
@@ -25,7 +25,7 @@ export function ThemedTextInput({
       placeholderTextColor={colors.mutedForeground}
       cursorColor={colors.primary}
       className={clsx('min-h-12 min-w-0 font-sans text-[16px] text-foreground', className)}
-      style={NO_FONT_PADDING}
+      style={textStyles.unpadded}
       {...inputProps}
     />
   );

@@ -11,10 +11,13 @@ import Animated, {
 import type { SessionClock } from '../../hooks/session/useSessionClock';
 import { useColors } from '../../theme/ColorSchemeContext';
 import { FONT_FAMILIES } from '../../theme/tokens';
-import { NO_FONT_PADDING, TABULAR_FIGURES } from '../ThemedText';
+import { textStyles } from '../ThemedText';
 
 // TextInput is the only native view whose text Reanimated can set from the UI thread.
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
+
+/** Each update costs a native text layout, and faster digits cannot be read. */
+const UPDATE_INTERVAL_MS = 60;
 
 interface Props extends Pick<SessionClock, 'isPaused' | 'getElapsedMs'> {
   /** The session time to count from. The timer shows zero while this is `null`. */
@@ -38,23 +41,27 @@ export const LiveTimer = memo(function LiveTimer({
 }: Props): ReactNode {
   const colors = useColors();
   const durationMs = useSharedValue(0);
+  const shownMs = useSharedValue(0);
 
   const addFrameTime = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
       durationMs.set(durationMs.get() + (timeSincePreviousFrame ?? 0));
+      if (durationMs.get() - shownMs.get() >= UPDATE_INTERVAL_MS) shownMs.set(durationMs.get());
     },
-    [durationMs],
+    [durationMs, shownMs],
   );
   const frameCallback = useFrameCallback(addFrameTime, false);
 
   useEffect(() => {
-    durationMs.set(startAtMs === null ? 0 : getElapsedMs() - startAtMs);
+    const initialMs = startAtMs === null ? 0 : getElapsedMs() - startAtMs;
+    durationMs.set(initialMs);
+    shownMs.set(initialMs);
     frameCallback.setActive(startAtMs !== null && !isPaused);
-  }, [durationMs, frameCallback, getElapsedMs, isPaused, startAtMs]);
+  }, [durationMs, shownMs, frameCallback, getElapsedMs, isPaused, startAtMs]);
 
   const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(() => ({
-    text: formatTime(durationMs.get()),
+    text: formatTime(shownMs.get()),
   }));
 
   return (
@@ -66,8 +73,8 @@ export const LiveTimer = memo(function LiveTimer({
         defaultValue={formatTime(0)}
         animatedProps={animatedProps}
         style={[
-          NO_FONT_PADDING,
-          TABULAR_FIGURES,
+          textStyles.unpadded,
+          textStyles.tabular,
           {
             color: colors.foreground,
             fontFamily: FONT_FAMILIES.sansBold,

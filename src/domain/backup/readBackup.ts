@@ -9,6 +9,7 @@ import { InvalidBackupError } from './InvalidBackupError';
 import { parseBackupValue } from './parseBackupValue';
 
 const CHUNK_BYTE_COUNT = 256 * 1024;
+const TAIL_BYTE_COUNT = 64;
 
 export interface ReadableFile {
   readonly byteCount: number;
@@ -28,6 +29,16 @@ export async function readFormatVersion(file: ReadableFile): Promise<unknown> {
     hasKnownContent ||= records.length > 0;
   }
   throw new InvalidBackupError(parser.isComplete() ? 'notBackup' : 'truncated');
+}
+
+/** Detects most truncated files at once. `readBackup` detects the rest at their end. */
+export async function endsWithClosingBrace(file: ReadableFile): Promise<boolean> {
+  const bytes = await file.readBytes(
+    Math.max(file.byteCount - TAIL_BYTE_COUNT, 0),
+    TAIL_BYTE_COUNT,
+  );
+  const tail = String.fromCharCode(...bytes).trimEnd();
+  return tail === '' || tail.endsWith('}');
 }
 
 async function visitCollection<Name extends CollectionName>(

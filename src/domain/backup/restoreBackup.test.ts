@@ -149,6 +149,7 @@ it.each<[string, (text: string) => string]>([
 it.each<[string, (text: string) => string, object]>([
   ['an empty file', () => '', { problem: 'truncated' }],
   ['a truncated file', text => text.slice(0, -3), { problem: 'truncated' }],
+  ['a file truncated within a record', text => text.slice(0, -20), { problem: 'truncated' }],
   ['another JSON object', () => '{"name":"other"}', { problem: 'notBackup' }],
   ['a JSON array', () => '[1,2]', { problem: 'notBackup' }],
   ['text that is not JSON', () => 'date,opponent', { problem: 'malformed' }],

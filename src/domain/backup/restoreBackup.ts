@@ -3,7 +3,12 @@ import isEqual from 'lodash-es/isEqual';
 import { BACKUP_FORMAT_VERSION, type CollectionName } from './backupRecords';
 import type { BackupStorage, MergeCounts } from './BackupStore';
 import { InvalidBackupError } from './InvalidBackupError';
-import { type ReadableFile, readBackup, readFormatVersion } from './readBackup';
+import {
+  endsWithClosingBrace,
+  type ReadableFile,
+  readBackup,
+  readFormatVersion,
+} from './readBackup';
 
 const MAX_BACKUP_BYTE_COUNT = 1_000_000_000;
 
@@ -26,6 +31,7 @@ export async function previewRestore(
     throw new InvalidBackupError('newerFormat');
   if (formatVersion !== BACKUP_FORMAT_VERSION)
     throw new InvalidBackupError('invalidRecord', 'formatVersion');
+  if (!(await endsWithClosingBrace(file))) throw new InvalidBackupError('truncated');
 
   const counts = new Map<CollectionName, MergeCounts>();
   const settings = await readBackup(

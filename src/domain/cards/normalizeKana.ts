@@ -1,6 +1,6 @@
 import { toHiragana } from 'wanakana';
 
-const COMBINING_VOICING_MARKS = /[\u3099\u309a]/g;
+const SPACES_AND_VOICING_MARKS = /[\s\u3099\u309a]/g;
 const OBSOLETE_KANA: Record<string, string> = { ゐ: 'い', ゑ: 'え', を: 'お' };
 const NON_INITIAL_KANA: Record<string, string> = {
   ...OBSOLETE_KANA,
@@ -11,17 +11,19 @@ const NON_INITIAL_KANA: Record<string, string> = {
   ほ: 'お',
 };
 
+/** The part of `normalizeKana` that the card data needs, which has no katakana or romaji. */
+export function normalizeHiragana(text: string): string {
+  const unvoicedText = text.normalize('NFD').replace(SPACES_AND_VOICING_MARKS, '');
+  return Array.from(unvoicedText, (kana, index) => {
+    const replacements = index === 0 ? OBSOLETE_KANA : NON_INITIAL_KANA;
+    return replacements[kana] ?? kana;
+  }).join('');
+}
+
 /**
  * Maps katakana, romaji, voiced kana and historical spellings to one comparable form.
  * The result does not identify a card: おく (5) and をぐ (26) both become おく.
  */
 export function normalizeKana(text: string): string {
-  const compactText = text.normalize('NFKC').replace(/\s/g, '');
-  const unvoicedText = toHiragana(compactText, { useObsoleteKana: true })
-    .normalize('NFD')
-    .replace(COMBINING_VOICING_MARKS, '');
-  return Array.from(unvoicedText, (kana, index) => {
-    const replacements = index === 0 ? OBSOLETE_KANA : NON_INITIAL_KANA;
-    return replacements[kana] ?? kana;
-  }).join('');
+  return normalizeHiragana(toHiragana(text.normalize('NFKC'), { useObsoleteKana: true }));
 }

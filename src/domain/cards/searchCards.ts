@@ -2,13 +2,13 @@ import memoize from 'lodash-es/memoize';
 
 import type { Card } from './Card';
 import { getKimarijiSpellings } from './cardText';
-import { normalizeKana } from './normalizeKana';
+import { normalizeHiragana, normalizeKana } from './normalizeKana';
 
 const TRAILING_ROMAJI_CONSONANTS = /[b-df-hj-np-tv-z]{1,2}$/i;
 
 const getSearchTexts = memoize((card: Card): string[] =>
   [...getKimarijiSpellings(card), card.upperVerse, card.upperVerseKana, card.upperVerseReading].map(
-    normalizeKana,
+    normalizeHiragana,
   ),
 );
 

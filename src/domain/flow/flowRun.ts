@@ -8,7 +8,7 @@ export const COUNTDOWN_MS = 3000;
 /** Taps after the last card are discarded for this long, so that none reaches the result screen. */
 export const FINISH_DELAY_MS = 700;
 
-export interface FlowCard {
+interface FlowCard {
   readonly cardId: number;
   readonly isInverted: boolean;
 }

@@ -8,7 +8,7 @@ import { getItemAt } from '../collections/getItemAt';
 import type { SlotEntry } from './Layout';
 import { getAreaSlots, groupSlotEntries, type Slot } from './slots';
 
-export const MAX_OWN_SLOT_COUNT = 25;
+const MAX_OWN_SLOT_COUNT = 25;
 
 export interface DuplicateCard {
   readonly cardId: number;

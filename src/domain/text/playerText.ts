@@ -2,7 +2,7 @@ import inRange from 'lodash-es/inRange';
 import { z } from 'zod/v3';
 
 /** Counts code points, so that an emoji or a rare kanji is one character and not two. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 

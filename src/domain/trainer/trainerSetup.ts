@@ -10,7 +10,7 @@ export const trainerSetupSchema = z.object({
 });
 
 /** The choices that Trainer Setup remembers. */
-export type TrainerSetup = z.infer<typeof trainerSetupSchema>;
+type TrainerSetup = z.infer<typeof trainerSetupSchema>;
 
 export type TrainerPrompt = TrainerSetup['prompt'];
 

@@ -1,66 +1,25 @@
-import { type ReactNode, useCallback, useReducer } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useDeferredValue, useMemo, useReducer } from 'react';
 
-import { SessionLayout } from '../../components/session/SessionLayout';
-import { getItemAt } from '../../domain/collections/getItemAt';
-import { getLeadMs } from '../../domain/flow/flowResult';
 import { createFlowRun, reduceFlowRun } from '../../domain/flow/flowRun';
-import { getFlowPlan, getFlowProgress } from '../../domain/flow/flowSession';
-import { useAnswerHaptics } from '../../hooks/session/useAnswerHaptics';
-import { usePromptShown } from '../../hooks/session/usePromptShown';
-import { useSession } from '../../hooks/session/useSession';
-import { useSessionTimeout } from '../../hooks/session/useSessionTimeout';
 import { useRandom } from '../../hooks/useRandom';
 import type { ScreenProps } from '../../navigation/types';
-import { FlowClock } from './components/FlowClock';
-import { RevealControls, SayControls } from './components/FlowControls';
-import { FlowOverlay } from './components/FlowOverlay';
-import { FlowStack } from './components/FlowStack';
-import { PreviousCard } from './components/PreviousCard';
+import { CardIndexContext } from './components/CardLayers';
+import { FlowSession } from './components/FlowSession';
 
+/** A tap renders only `CardLayers`, through the context. The rest of the screen is deferred. */
 export function FlowRunScreen({ navigation, route }: ScreenProps<'FlowRun'>): ReactNode {
-  const config = route.params;
   const random = useRandom();
-  const [run, dispatch] = useReducer(reduceFlowRun, null, () => createFlowRun(config, random));
-
-  const session = useSession({
-    plan: getFlowPlan(config),
-    progress: getFlowProgress(run, config),
-    onFinish: bestComparison =>
-      navigation.replace('FlowResult', { config, answers: run.answers, bestComparison }),
-  });
-  const { getElapsedMs, previousBest } = session;
-
-  useSessionTimeout(session, run.advanceAtMs, () => dispatch({ type: 'advanced' }));
-  usePromptShown(session, run.phase === 'running' ? run.cardIndex : null, atMs =>
-    dispatch({ type: 'cardShown', atMs }),
+  const [run, dispatch] = useReducer(reduceFlowRun, null, () =>
+    createFlowRun(route.params, random),
   );
-  useAnswerHaptics(run.answers);
-
-  const advanceCard = useCallback(
-    (correct: boolean, timestamp?: number) =>
-      dispatch({ type: 'cardAnswered', correct, atMs: getElapsedMs(timestamp) }),
-    [getElapsedMs],
+  const deferredRun = useDeferredValue(run);
+  // Memoised here, because useEffectEvent does not update inside memo() in React 19.2.
+  const content = useMemo(
+    () => (
+      <FlowSession navigation={navigation} route={route} run={deferredRun} dispatch={dispatch} />
+    ),
+    [navigation, route, deferredRun],
   );
-  const Controls = config.mode === 'say' ? SayControls : RevealControls;
 
-  return (
-    <SessionLayout session={session} questionIndex={run.cardIndex} questionCount={run.cards.length}>
-      <View className="flex-1">
-        {/* Mounted beneath the countdown, so that the first card is laid out before it appears. */}
-        <View aria-hidden={run.phase !== 'running'} className="flex-1">
-          <Controls cardId={getItemAt(run.cards, run.cardIndex).cardId} onAdvance={advanceCard}>
-            <FlowClock
-              clock={session}
-              startedAtMs={run.startedAtMs}
-              leadMs={getLeadMs(run.answers, previousBest?.splitsMs ?? [])}
-            />
-            <FlowStack run={run} />
-            <PreviousCard cardId={run.answers.at(-1)?.cardId} />
-          </Controls>
-        </View>
-        {run.phase !== 'running' && <FlowOverlay run={run} clock={session} />}
-      </View>
-    </SessionLayout>
-  );
+  return <CardIndexContext value={run.cardIndex}>{content}</CardIndexContext>;
 }

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { FlatList, Pressable, View } from 'react-native';
 
 import { THUMBNAIL_WIDTH } from '../../components/cards/CardRow';
 import { Torifuda } from '../../components/cards/Torifuda';
@@ -28,11 +28,10 @@ export function LessonListScreen({ navigation }: ScreenProps<'LessonList'>): Rea
     navigation.navigate('Lesson', { lessonNumber: lesson.number });
   }
 
-  function renderLesson(lesson: Lesson, isCompleted: boolean): ReactNode {
+  function renderLesson(lesson: Lesson, isCompleted: boolean): ReactElement {
     const name = t('lessons.name', { number: lesson.number });
     return (
       <Pressable
-        key={lesson.id}
         role="button"
         onPress={() => openLesson(lesson)}
         className={clsx(ROW_CLASS, 'active:opacity-50')}
@@ -52,6 +51,7 @@ export function LessonListScreen({ navigation }: ScreenProps<'LessonList'>): Rea
   return (
     <ScreenLayout
       title={t('lessons.title')}
+      isScrollable={false}
       footer={
         nextLesson && (
           <ActionButton
@@ -64,14 +64,24 @@ export function LessonListScreen({ navigation }: ScreenProps<'LessonList'>): Rea
     >
       <QueryContent query={completedQuery}>
         {completedIds => (
-          <>
-            <ThemedText isTabular variant="metric">
-              {t('lessons.progress', { cardCount: countLearnedCards(completedIds) })}
-            </ThemedText>
-            {!nextLesson && <ThemedText color="mutedForeground">{t('lessons.allDone')}</ThemedText>}
-            <Meter ratio={countLearnedCards(completedIds) / CARD_COUNT} className="my-3" />
-            {LESSONS.map(lesson => renderLesson(lesson, completedIds.includes(lesson.id)))}
-          </>
+          <FlatList
+            data={LESSONS}
+            contentContainerClassName="px-gutter pb-6"
+            renderItem={({ item: lesson }) =>
+              renderLesson(lesson, completedIds.includes(lesson.id))
+            }
+            ListHeaderComponent={
+              <>
+                <ThemedText isTabular variant="metric">
+                  {t('lessons.progress', { cardCount: countLearnedCards(completedIds) })}
+                </ThemedText>
+                {!nextLesson && (
+                  <ThemedText color="mutedForeground">{t('lessons.allDone')}</ThemedText>
+                )}
+                <Meter ratio={countLearnedCards(completedIds) / CARD_COUNT} className="my-3" />
+              </>
+            }
+          />
         )}
       </QueryContent>
     </ScreenLayout>

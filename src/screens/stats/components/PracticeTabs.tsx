@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { Metric } from '../../../components/metrics/Metric';
 import { Quantity } from '../../../components/metrics/Quantity';
 import type { PracticeMode } from '../../../domain/sessions/Session';
@@ -14,7 +13,7 @@ import { useFlowBests } from '../../../hooks/statisticsQueries';
 import { CardMapSection } from './CardMapSection';
 import { CardTable } from './CardTable';
 import { FlowBestsSection } from './FlowBestsSection';
-import { GroupAccuracySection } from './GroupAccuracySection';
+import { GroupAccuracyList } from './GroupAccuracyList';
 import { ModeSelector } from './ModeSelector';
 import { TrendSection } from './TrendSection';
 
@@ -62,12 +61,16 @@ export function PracticeTabs({ tab, cardTotals, selectedMode, onSelectMode }: Pr
   if (tab === 'cards') return <CardTable header={header} statistics={statistics} />;
 
   return (
-    <ScrollContent>
-      {header}
-      <TrendSection mode={mode} />
-      <CardMapSection statistics={statistics} />
-      <FlowBestsSection flowBests={flowBests} />
-      <GroupAccuracySection statistics={statistics} />
-    </ScrollContent>
+    <GroupAccuracyList
+      statistics={statistics}
+      header={
+        <>
+          {header}
+          <TrendSection mode={mode} />
+          <CardMapSection statistics={statistics} />
+          <FlowBestsSection flowBests={flowBests} />
+        </>
+      }
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { FlatList, Pressable } from 'react-native';
 
 import { formatSoundGroup } from '../../../components/cards/formatSoundGroup';
 import { ROW_CLASS } from '../../../components/controls/RowText';
@@ -17,21 +17,33 @@ import { isWeak } from '../../../domain/statistics/getWeakCardIds';
 import { getAccuracy } from '../../../domain/statistics/totals';
 import { useStartDrill } from '../../../hooks/useStartDrill';
 
-export function GroupAccuracySection({
-  statistics,
-}: {
+interface Props {
+  /** The sections above the list, which scroll with it. */
+  header: ReactNode;
   statistics: readonly CardStatistics[];
-}): ReactNode {
+}
+
+export function GroupAccuracyList({ header, statistics }: Props): ReactNode {
   const { t } = useTranslation();
   const startDrill = useStartDrill();
   return (
-    <Section title={t('stats.groupAccuracy')}>
-      <ThemedText variant="footnote" color="mutedForeground">
-        {t('stats.groupHint')}
-      </ThemedText>
-      {getGroupTotals(statistics).map(({ soundGroup, totals }) => (
+    <FlatList
+      data={getGroupTotals(statistics)}
+      // The header fills the first screen.
+      initialNumToRender={2}
+      contentContainerClassName="px-gutter pb-6"
+      ListHeaderComponent={
+        <>
+          {header}
+          <Section title={t('stats.groupAccuracy')}>
+            <ThemedText variant="footnote" color="mutedForeground">
+              {t('stats.groupHint')}
+            </ThemedText>
+          </Section>
+        </>
+      }
+      renderItem={({ item: { soundGroup, totals } }) => (
         <Pressable
-          key={soundGroup}
           role="button"
           aria-label={t('stats.drillGroup', {
             group: formatSoundGroup(t, soundGroup),
@@ -52,7 +64,7 @@ export function GroupAccuracySection({
             {formatAccuracy(totals)}
           </ThemedText>
         </Pressable>
-      ))}
-    </Section>
+      )}
+    />
   );
 }
