@@ -319,7 +319,7 @@ export const en = {
     read: 'Read',
     ready: "I'm ready",
     redeal: 'Redeal',
-    touched: 'You touched {{kimariji}}',
+    touched: 'You touched\n{{kimariji}}',
     deal: 'Deal',
     dealAgain: 'Deal again',
     layout: 'Layout',
@@ -634,7 +634,7 @@ export const en = {
       own: 'You',
       opponent: 'Opponent',
     },
-    received: 'You received {{cards}}.',
+    received: 'You received\n{{cards}}',
     rematch: 'Rematch',
     resultCaptions: {
       win_one: 'You won by {{count}} card',

@@ -75,7 +75,7 @@ const DARK_COLORS: RoleColors = {
   control: PALETTE.gray750,
   switchThumb: PALETTE.white,
   divider: PALETTE.gray800,
-  backdrop: '#000000A6',
+  backdrop: '#00000073',
   primary: PALETTE.green400,
   primaryForeground: PALETTE.green950,
   primarySoft: PALETTE.green700,

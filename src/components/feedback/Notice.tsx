@@ -10,30 +10,26 @@ import { ThemedText } from '../ThemedText';
 interface Props {
   message: string;
   isError?: boolean;
-  /** A `TextButton` after the message. */
+  /** A `TextButton` below the message. */
   action?: ReactNode;
 }
 
 export function Notice({ message, isError = false, action }: Props): ReactNode {
   const color = isError ? 'destructive' : 'mutedForeground';
   return (
-    <View
-      className={clsx(
-        'mt-3 flex-row items-center gap-2.5 rounded-button pl-3',
-        isError ? 'bg-destructive-muted' : 'bg-muted',
-        !action && 'pr-3',
-      )}
-    >
-      <ThemedIcon icon={isError ? CircleAlert : Info} color={color} size={18} />
-      <ThemedText
-        role={isError ? 'alert' : undefined}
-        variant="footnote"
-        color={color}
-        className="flex-1 py-3"
-      >
-        {message}
-      </ThemedText>
-      {action}
+    <View className={clsx('mt-3 rounded-button', isError ? 'bg-destructive-muted' : 'bg-muted')}>
+      <View className="flex-row items-center gap-2.5 p-3">
+        <ThemedIcon icon={isError ? CircleAlert : Info} color={color} size={18} />
+        <ThemedText
+          role={isError ? 'alert' : undefined}
+          variant="footnote"
+          color={color}
+          className="flex-1"
+        >
+          {message}
+        </ThemedText>
+      </View>
+      {action && <View className="-mt-4 items-end">{action}</View>}
     </View>
   );
 }

@@ -8,12 +8,12 @@ import { ThemedText } from '../ThemedText';
 import { formatAccuracy } from './formatAccuracy';
 import { Seconds } from './Quantity';
 
-const COUNT_CELL_CLASS = 'min-w-14 text-right';
+const COUNT_CELL_CLASS = 'min-w-12 text-right';
 
 export function TotalsHeader(): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row justify-end gap-1">
+    <View className="flex-row justify-end gap-2">
       <ThemedText variant="caption" color="mutedForeground" className={COUNT_CELL_CLASS}>
         {t('stats.attempts')}
       </ThemedText>
@@ -29,7 +29,7 @@ export function TotalsHeader(): ReactNode {
 
 export function TotalsCells({ totals }: { totals: Totals }): ReactNode {
   return (
-    <View className="flex-row items-baseline gap-1">
+    <View className="flex-row items-baseline gap-2">
       <ThemedText isTabular color="mutedForeground">
         {totals.attemptCount}
       </ThemedText>

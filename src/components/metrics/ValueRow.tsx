@@ -6,12 +6,13 @@ import { ThemedText } from '../ThemedText';
 
 interface Props {
   label: string;
+  isCompact?: boolean;
   children: ReactNode;
 }
 
-export function ValueRow({ label, children }: Props): ReactNode {
+export function ValueRow({ label, isCompact = false, children }: Props): ReactNode {
   return (
-    <View accessible className={ROW_CLASS}>
+    <View accessible className={isCompact ? 'flex-row items-center gap-3 py-1' : ROW_CLASS}>
       <ThemedText className="flex-1">{label}</ThemedText>
       {children}
     </View>

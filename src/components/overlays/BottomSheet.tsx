@@ -67,7 +67,7 @@ export function BottomSheet({ title, onClose, children }: Props): ReactNode {
           />
           <Animated.View style={slideStyle}>
             <View
-              className="w-full max-w-[520px] shrink self-center rounded-t-sheet bg-elevated"
+              className="w-full max-w-content shrink self-center rounded-t-sheet bg-elevated"
               style={{ paddingBottom: bottom }}
             >
               <View className="my-2.5 h-1 w-9 self-center rounded-full bg-divider" />

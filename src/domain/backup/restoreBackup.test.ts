@@ -136,6 +136,7 @@ it.each<[string, (text: string) => string]>([
     text =>
       JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(text) as object).reverse())),
   ],
+  ['times with an offset', text => text.replaceAll('T10:00:00.000Z', ' 19:00:00+09:00')],
   ['escaped characters', text => text.replace('大', '\\u5927')],
 ])('restores the same from a file with %s', async (_, resaveText) => {
   const file = createTextFile(resaveText(backupText));

@@ -87,8 +87,8 @@ export function MatchEditorScreen({ route }: ScreenProps<'MatchEditor'>): ReactN
       {match && isConfirmingDelete && (
         <ConfirmationSheet
           title={t('matches.deleteTitle')}
-          message={t(`matches.deleteMessages.${match.result}`, {
-            opponent: match.opponent || t('matches.unnamedOpponent'),
+          message={t(`matches.deleteMessages.${match.opponent ? match.result : 'unnamed'}`, {
+            opponent: match.opponent,
             date: formatDate(match.date, 'dayMonth'),
           })}
           confirmLabel={t('common.delete')}

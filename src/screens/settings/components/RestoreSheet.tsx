@@ -16,7 +16,7 @@ function PreviewRows({ preview }: { preview: RestorePreview }): ReactNode {
   return (
     <View className="mb-4">
       {Array.from(preview.counts, ([name, { addedCount, updatedCount }]) => (
-        <ValueRow key={name} label={t(`backup.collections.${name}`)}>
+        <ValueRow isCompact key={name} label={t(`backup.collections.${name}`)}>
           {addedCount > 0 && (
             <ThemedText variant="label">{t('backup.addedCount', { count: addedCount })}</ThemedText>
           )}
@@ -28,7 +28,7 @@ function PreviewRows({ preview }: { preview: RestorePreview }): ReactNode {
         </ValueRow>
       ))}
       {preview.changesSettings && (
-        <ValueRow label={t('settings.title')}>
+        <ValueRow isCompact label={t('settings.title')}>
           <ThemedText variant="label">{t('backup.settingsReplaced')}</ThemedText>
         </ValueRow>
       )}

@@ -52,7 +52,7 @@ export function GroupAccuracyList({ header, statistics }: Props): ReactNode {
           onPress={() => startDrill(getCardIds(getGroupCards(soundGroup)))}
           className={clsx(ROW_CLASS, 'active:opacity-50')}
         >
-          <ThemedText variant="verseSmall" className="w-16">
+          <ThemedText variant="verseSmall" className="w-20">
             {SOUND_GROUP_KANA[soundGroup]}
           </ThemedText>
           <Meter
