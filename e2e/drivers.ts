@@ -83,6 +83,9 @@ interface MatchHooks {
 export async function playPracticeMatch(app: AppDriver, hooks: MatchHooks = {}) {
   const { page, t } = app;
   const { onState, touchPoint = ({ x, y }) => page.mouse.click(x, y) } = hooks;
+  const resolvedStatus = page
+    .getByText(t('practice.outcomes.lost'))
+    .or(app.find(t('practice.rematch')));
   while (!(await app.find(t('practice.rematch')).isVisible())) {
     if (await app.find(t('board.read')).isVisible()) {
       await onState?.('received');
@@ -93,7 +96,8 @@ export async function playPracticeMatch(app: AppDriver, hooks: MatchHooks = {}) 
       await app.press(t('practice.send'));
     }
     const center = await findDecidedCard(app);
-    if (center) {
+    // A touch after the last read is resolved could reach the review screen.
+    if (center && !(await resolvedStatus.isVisible())) {
       await touchPoint(center);
       await onState?.('touched');
       await page.waitForTimeout(RESOLUTION_TIMEOUT_MS);
