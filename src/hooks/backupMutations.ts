@@ -5,6 +5,7 @@ import type { ReadableFile } from '../domain/backup/readBackup';
 import { previewRestore, restoreBackup, type RestorePreview } from '../domain/backup/restoreBackup';
 import { useRepository, useServices } from '../services/ServicesContext';
 import { useSessionSaver } from './session/SessionSaver';
+import { useSaveFailureToast } from './useToast';
 import { useWriteMutation, type WriteMutation } from './useWriteMutation';
 
 type ProgressHandler = (ratio: number) => void;
@@ -13,7 +14,9 @@ export function useExportBackup(onProgress: ProgressHandler): WriteMutation<void
   const repository = useRepository();
   const { files, clock } = useServices();
   const { saveQueuedUpdates } = useSessionSaver();
-  return useWriteMutation(async () => {
+  const showSaveFailure = useSaveFailureToast();
+
+  async function shareBackup(): Promise<void> {
     onProgress(0);
     // If this save fails, the player is told so and can still export everything that is stored.
     await saveQueuedUpdates();
@@ -21,7 +24,9 @@ export function useExportBackup(onProgress: ProgressHandler): WriteMutation<void
     await exportBackup(repository, file.appendText, onProgress);
     onProgress(1);
     await file.openShareSheet();
-  });
+  }
+
+  return useMutation({ mutationFn: shareBackup, onError: showSaveFailure });
 }
 
 /** Resolves to `null` if the player cancels the picker. */
