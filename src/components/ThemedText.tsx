@@ -26,8 +26,6 @@ export const TEXT_COLOR_CLASSES = {
   destructive: 'text-destructive',
   achievement: 'text-achievement',
   cardForeground: 'text-card-foreground',
-  cardPrimary: 'text-card-primary',
-  cardDestructive: 'text-card-destructive',
 };
 
 export type TextColor = keyof typeof TEXT_COLOR_CLASSES;

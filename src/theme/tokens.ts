@@ -57,8 +57,7 @@ const LIGHT_COLORS = {
   cardBackground: PALETTE.ivory50,
   cardBorder: PALETTE.green700,
   cardForeground: PALETTE.gray925,
-  /** Green and red text on `cardBackground`, which is light in both schemes. */
-  cardPrimary: PALETTE.green700,
+  /** Red on `cardBackground`, which is light in both schemes. */
   cardDestructive: PALETTE.red700,
   boardBackground: PALETTE.olive100,
 };
@@ -87,7 +86,6 @@ const DARK_COLORS: RoleColors = {
   cardBackground: PALETTE.ivory100,
   cardBorder: PALETTE.green550,
   cardForeground: PALETTE.gray925,
-  cardPrimary: PALETTE.green700,
   cardDestructive: PALETTE.red700,
   boardBackground: PALETTE.olive900,
 };
