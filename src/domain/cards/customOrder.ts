@@ -13,7 +13,9 @@ export function sortByCustomOrder(cards: readonly Card[]): Card[] {
 }
 
 /** Sorts items by the custom order of their cards. */
-export function sortByCardOrder<Item extends { cardId: number }>(items: readonly Item[]): Item[] {
+export function sortItemsByCustomOrder<Item extends { cardId: number }>(
+  items: readonly Item[],
+): Item[] {
   return [...items].sort((first, second) =>
     compareByCustomOrder(getCard(first.cardId), getCard(second.cardId)),
   );

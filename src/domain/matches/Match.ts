@@ -29,16 +29,24 @@ export const matchContentSchema = z.object({
 /** The part of a match that the player edits. */
 export type MatchContent = z.infer<typeof matchContentSchema>;
 
-export function getOverlappingCardIds({
-  takenIds,
-  lostIds,
-}: Pick<MatchContent, 'takenIds' | 'lostIds'>): number[] {
+type CardLists = Pick<MatchContent, 'takenIds' | 'lostIds'>;
+
+export function getOverlappingCardIds({ takenIds, lostIds }: CardLists): number[] {
   return intersection(takenIds, lostIds);
+}
+
+export function validateCardLists(cardLists: CardLists, context: z.RefinementCtx): void {
+  if (getOverlappingCardIds(cardLists).length === 0) return;
+  context.addIssue({
+    code: 'custom',
+    path: ['lostIds'],
+    message: 'Expected takenIds and lostIds to be disjoint',
+  });
 }
 
 export const matchSchema = matchContentSchema
   .extend({ id: recordIdSchema, createdAt: instantSchema, updatedAt: instantSchema })
-  .refine(match => getOverlappingCardIds(match).length === 0, { path: ['lostIds'] });
+  .superRefine(validateCardLists);
 
 /** A real match, as the player recorded it. */
 export type Match = z.infer<typeof matchSchema>;

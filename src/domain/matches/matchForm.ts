@@ -3,7 +3,7 @@ import uniqBy from 'lodash-es/uniqBy';
 import { z } from 'zod/v3';
 
 import type { LocalDate } from '../time/localDate';
-import { getOverlappingCardIds, type Match, type MatchContent, matchContentSchema } from './Match';
+import { type Match, type MatchContent, matchContentSchema, validateCardLists } from './Match';
 import { normalizeOpponent } from './matchTotals';
 
 const RECENT_OPPONENT_COUNT = 8;
@@ -30,7 +30,7 @@ export function createMatchFormSchema(
       cardDiff: integerTextSchema.pipe(cardDiff),
       fouls: integerTextSchema.pipe(fouls),
     })
-    .refine(match => getOverlappingCardIds(match).length === 0, { path: ['lostIds'] });
+    .superRefine(validateCardLists);
 }
 
 export function createFormValues(match: MatchContent): MatchFormValues {

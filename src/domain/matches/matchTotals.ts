@@ -1,9 +1,7 @@
 import orderBy from 'lodash-es/orderBy';
 import uniq from 'lodash-es/uniq';
 
-import type { Card } from '../cards/Card';
-import { sortByCustomOrder } from '../cards/customOrder';
-import { CARDS } from '../cards/deck';
+import { sortItemsByCustomOrder } from '../cards/customOrder';
 import { getSignedCardDiff, type Match } from './Match';
 
 const MOST_LOST_CARD_COUNT = 10;
@@ -73,12 +71,9 @@ export function getWinLossRecord({ matchCount, winCount }: MatchTotals): {
 /** Returns up to ten cards, most often lost first. Ties keep the custom order. */
 export function getMostLostCards(
   lostCardTotals: readonly MatchTotals[],
-): { card: Card; matchCount: number }[] {
-  const matchCounts = new Map(
-    lostCardTotals.map(totals => [Number(totals.subject), totals.matchCount]),
+): { cardId: number; matchCount: number }[] {
+  const lostCards = sortItemsByCustomOrder(
+    lostCardTotals.map(({ subject, matchCount }) => ({ cardId: Number(subject), matchCount })),
   );
-  const lostCards = sortByCustomOrder(CARDS)
-    .map(card => ({ card, matchCount: matchCounts.get(card.id) ?? 0 }))
-    .filter(({ matchCount }) => matchCount > 0);
   return orderBy(lostCards, 'matchCount', 'desc').slice(0, MOST_LOST_CARD_COUNT);
 }

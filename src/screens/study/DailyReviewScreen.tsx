@@ -7,7 +7,7 @@ import { Badge } from '../../components/feedback/Badge';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
-import { sortByCardOrder } from '../../domain/cards/customOrder';
+import { sortItemsByCustomOrder } from '../../domain/cards/customOrder';
 import { getCard } from '../../domain/cards/deck';
 import type { DailyReview } from '../../domain/study/dailyReview';
 import { createDrillConfig } from '../../domain/trainer/drillConfig';
@@ -23,7 +23,7 @@ export function DailyReviewScreen({ navigation }: ScreenProps<'DailyReview'>): R
 
   function renderReview({ items, nextDueDate }: DailyReview): ReactNode {
     if (items.length > 0) {
-      return sortByCardOrder(items).map(({ cardId, reason }) => (
+      return sortItemsByCustomOrder(items).map(({ cardId, reason }) => (
         <CardLinkRow key={cardId} card={getCard(cardId)}>
           <Badge label={t(`review.reasons.${reason}`)} />
         </CardLinkRow>

@@ -6,6 +6,7 @@ import { TextButton } from '../../../components/controls/TextButton';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { Section } from '../../../components/layout/Section';
 import { ThemedText } from '../../../components/ThemedText';
+import { getCard } from '../../../domain/cards/deck';
 import { getMostLostCards, type MatchTotals } from '../../../domain/matches/matchTotals';
 import { useMatchTotals } from '../../../hooks/matchQueries';
 import { useStartDrill } from '../../../hooks/useStartDrill';
@@ -19,7 +20,7 @@ export function MostLostSection(): ReactNode {
     const drillButton = (
       <TextButton
         label={t('stats.drillLost')}
-        onPress={() => startDrill(lostCards.map(({ card }) => card.id))}
+        onPress={() => startDrill(lostCards.map(({ cardId }) => cardId))}
       />
     );
     return (
@@ -27,8 +28,8 @@ export function MostLostSection(): ReactNode {
         {lostCards.length === 0 && (
           <ThemedText color="mutedForeground">{t('stats.noLostCards')}</ThemedText>
         )}
-        {lostCards.map(({ card, matchCount }) => (
-          <CardLinkRow key={card.id} card={card}>
+        {lostCards.map(({ cardId, matchCount }) => (
+          <CardLinkRow key={cardId} card={getCard(cardId)}>
             <ThemedText isTabular variant="label">
               {t('stats.lostCount', { count: matchCount })}
             </ThemedText>
